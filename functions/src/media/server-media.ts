@@ -1,0 +1,70 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { FailureError } from '@core/failure';
+import { MEDIA_CHUNK_BYTES } from '@domain/media/media-path';
+import type { ByteSource } from '@domain/media/media-store';
+
+import type { Membership } from '../platform/access';
+
+/** Archive readers make many small adjacent reads, so the most recently used chunks are kept. */
+const CACHED_CHUNK_COUNT = 8;
+
+async function fetchChunk(firestore: Firestore, path: string, chunkIndex: number): Promise<Uint8Array> {
+  const bytes: unknown = (await firestore.doc(`${path}/chunks/${chunkIndex}`).get()).get('bytes');
+  if (!Buffer.isBuffer(bytes)) throw new FailureError('not_found', `Chunk ${chunkIndex} of ${path} is missing`);
+  return bytes;
+}
+
+/** Opens a stored object for random access. The caller must have checked that `path` is in the user's household. */
+export async function openMedia(firestore: Firestore, path: string): Promise<ByteSource> {
+  const size: unknown = (await firestore.doc(path).get()).get('size');
+  if (typeof size !== 'number') throw new FailureError('not_found', `No media manifest at ${path}`);
+
+  const cachedChunks = new Map<number, Promise<Uint8Array>>();
+
+  function getChunk(chunkIndex: number): Promise<Uint8Array> {
+    const chunk = cachedChunks.get(chunkIndex) ?? fetchChunk(firestore, path, chunkIndex);
+    cachedChunks.delete(chunkIndex);
+    cachedChunks.set(chunkIndex, chunk);
+    for (const evictedIndex of [...cachedChunks.keys()].slice(0, -CACHED_CHUNK_COUNT))
+      cachedChunks.delete(evictedIndex);
+    return chunk;
+  }
+
+  return {
+    size,
+    async readRange(start, end) {
+      const slices: Uint8Array[] = [];
+      const endIndex = Math.ceil(Math.min(end, size) / MEDIA_CHUNK_BYTES);
+      for (let chunkIndex = Math.floor(start / MEDIA_CHUNK_BYTES); chunkIndex < endIndex; chunkIndex++) {
+        const chunkStart = chunkIndex * MEDIA_CHUNK_BYTES;
+        const chunk = await getChunk(chunkIndex);
+        slices.push(chunk.subarray(Math.max(start - chunkStart, 0), end - chunkStart));
+      }
+      return Buffer.concat(slices);
+    },
+  };
+}
+
+export async function putMedia(
+  firestore: Firestore,
+  path: string,
+  bytes: Uint8Array,
+  owner: Membership,
+): Promise<void> {
+  const ownership = { household_id: owner.householdId, created_by: owner.userId };
+  const chunkCount = Math.ceil(bytes.length / MEDIA_CHUNK_BYTES);
+
+  // One batch holds up to 10 MiB, which exceeds MAX_IMAGE_BYTES; the server stores nothing but images.
+  const batch = firestore.batch();
+  for (let chunkIndex = 0; chunkIndex < chunkCount; chunkIndex++) {
+    const chunk = bytes.subarray(chunkIndex * MEDIA_CHUNK_BYTES, (chunkIndex + 1) * MEDIA_CHUNK_BYTES);
+    batch.set(firestore.doc(`${path}/chunks/${chunkIndex}`), { ...ownership, bytes: Buffer.from(chunk) });
+  }
+  batch.set(firestore.doc(path), { ...ownership, size: bytes.length, chunk_count: chunkCount });
+  await batch.commit();
+}
+
+export async function removeMedia(firestore: Firestore, path: string): Promise<void> {
+  await firestore.recursiveDelete(firestore.doc(path));
+}

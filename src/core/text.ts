@@ -1,0 +1,32 @@
+/** Removes soft hyphens and zero-width characters, composes accents and collapses whitespace. */
+export function cleanText(text: string): string {
+  return text
+    .replace(/[\u00ad\u200b\u2060\ufeff]/g, '')
+    .normalize('NFC')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Returns the case- and accent-insensitive form of `text` that comparisons use. */
+export function foldText(text: string): string {
+  return cleanText(text)
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/ß/g, 'ss');
+}
+
+/** Splits `text` at any line terminator and returns the cleaned, non-empty lines. */
+export function splitLines(text: string): string[] {
+  return text
+    .split(/[\r\n\u2028\u2029]+/)
+    .map(cleanText)
+    .filter((line) => line !== '');
+}
+
+/** Shortens `text` to at most `maxLength` UTF-16 code units, ending in an ellipsis, without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  const prefix = text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '');
+  return `${prefix.trimEnd()}…`;
+}

@@ -1,0 +1,19 @@
+import type { Fields, SyncedDocument } from './synced-document';
+
+/** The `visible_until` of a document that is neither deleted nor cleared. */
+export const STILL_VISIBLE = Number.MAX_SAFE_INTEGER;
+
+/** The keys that every synced Firestore document holds beside its fields and their `stamps`. */
+interface RemoteMetadata {
+  household_id: string;
+  created_by: string;
+  /** The SDK's server timestamp sentinel. Every write sets it, because it is the pull cursor. */
+  synced_at: unknown;
+  /** When the document was deleted or cleared, in epoch milliseconds. A new device skips the long-hidden ones. */
+  visible_until: number;
+}
+
+/** Builds the flat Firestore representation of `document`. Every field must have an entry in `stamps`. */
+export function toRemoteData(document: SyncedDocument, metadata: RemoteMetadata): Fields {
+  return { ...document.fields, ...metadata, stamps: document.stamps };
+}
