@@ -1,0 +1,3 @@
+export const DRINKS = `
+tap_water | Wasser | water
+`;

@@ -1,0 +1,4 @@
+export const SPICES = `
+salt | Salz | salt
+black_pepper | Pfeffer | pepper
+`;
