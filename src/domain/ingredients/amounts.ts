@@ -1,0 +1,74 @@
+import { sumBy } from '@core/collections';
+
+import { MAX_QUANTITY, type Amount, type Ingredient, type Unit } from './ingredient';
+
+/** The only conversions made. Others depend on the food (cup to g) or on the country (pint to ml). */
+const CONVERSIONS: Partial<Record<Unit, { baseUnit: Unit; factor: number }>> = {
+  kg: { baseUnit: 'g', factor: 1000 },
+  cl: { baseUnit: 'ml', factor: 10 },
+  dl: { baseUnit: 'ml', factor: 100 },
+  l: { baseUnit: 'ml', factor: 1000 },
+  tbsp: { baseUnit: 'tsp', factor: 3 },
+};
+
+const LARGER_UNITS: Partial<Record<Unit, Unit>> = { g: 'kg', ml: 'l', tsp: 'tbsp' };
+
+const FLOAT_TOLERANCE = 1e-6;
+
+function getConversion(unit: Unit): { baseUnit: Unit; factor: number } {
+  return CONVERSIONS[unit] ?? { baseUnit: unit, factor: 1 };
+}
+
+/** Removes floating-point error (0.1 + 0.2) and keeps a computed quantity within `MAX_QUANTITY`. */
+function normalizeQuantity(quantity: number): number {
+  return Math.min(Number(quantity.toPrecision(14)), MAX_QUANTITY);
+}
+
+function fitsTwoDecimals(quantity: number): boolean {
+  return Math.abs(quantity * 100 - Math.round(quantity * 100)) < FLOAT_TOLERANCE;
+}
+
+/** Returns a key that is equal for exactly those units whose amounts can be summed. */
+export function getUnitGroup(unit: Unit | null): string {
+  return unit === null ? 'count' : getConversion(unit).baseUnit;
+}
+
+/** Converts `amount` to the smallest unit of its group: g, ml or tsp. */
+export function toBaseAmount({ quantity, unit }: Amount): Amount {
+  if (unit === null) return { quantity, unit };
+  const { baseUnit, factor } = getConversion(unit);
+  return { quantity: scaleQuantity(quantity, factor), unit: baseUnit };
+}
+
+/**
+ * Sums `amounts`, which must be of one unit group. The result has the group's larger unit if it is at least 1 of that
+ * and two decimals hold it exactly: 1.1 kg, but 1125 g.
+ */
+export function sumAmounts(amounts: readonly Amount[]): Amount {
+  const baseAmounts = amounts.filter(({ quantity }) => quantity !== null).map(toBaseAmount);
+  const [firstAmount] = baseAmounts;
+  if (!firstAmount) return { quantity: null, unit: null };
+
+  const total = normalizeQuantity(sumBy(baseAmounts, ({ quantity }) => quantity ?? 0));
+  const largerUnit = firstAmount.unit && LARGER_UNITS[firstAmount.unit];
+  if (largerUnit) {
+    const quantity = total / getConversion(largerUnit).factor;
+    if (quantity > 1 - FLOAT_TOLERANCE && fitsTwoDecimals(quantity)) {
+      return { quantity: Math.round(quantity * 100) / 100, unit: largerUnit };
+    }
+  }
+  return { quantity: total, unit: firstAmount.unit };
+}
+
+export function scaleQuantity(quantity: number | null, factor: number): number | null {
+  return quantity === null || factor === 1 ? quantity : normalizeQuantity(quantity * factor);
+}
+
+/** Multiplies both ends of the quantity by the positive `factor`. An ingredient without a quantity is unchanged. */
+export function scaleIngredient<T extends Ingredient>(ingredient: T, factor: number): T {
+  return {
+    ...ingredient,
+    quantity: scaleQuantity(ingredient.quantity, factor),
+    quantity_max: scaleQuantity(ingredient.quantity_max, factor),
+  };
+}

@@ -1,0 +1,55 @@
+import type { Locale } from '@domain/account/locale';
+
+import type { Unit } from './ingredient';
+
+/** `article` introduces the unit when it has no quantity: "a pinch". */
+type UnitLabel = readonly [singular: string, plural?: string, article?: string];
+
+/** How each unit is printed. The parser accepts each of these labels too. */
+export const UNIT_LABELS: Record<Unit, Record<Locale, UnitLabel>> = {
+  g: { en: ['g'], de: ['g'] },
+  kg: { en: ['kg'], de: ['kg'] },
+  ml: { en: ['ml'], de: ['ml'] },
+  cl: { en: ['cl'], de: ['cl'] },
+  dl: { en: ['dl'], de: ['dl'] },
+  l: { en: ['l'], de: ['l'] },
+  tsp: { en: ['tsp'], de: ['TL'] },
+  tbsp: { en: ['tbsp'], de: ['EL'] },
+  cup: { en: ['cup', 'cups', 'a'], de: ['Tasse', 'Tassen', 'eine'] },
+  oz: { en: ['oz'], de: ['oz'] },
+  fl_oz: { en: ['fl oz'], de: ['fl oz'] },
+  lb: { en: ['lb'], de: ['lb'] },
+  pint: { en: ['pint', 'pints', 'a'], de: ['Pint', 'Pints', 'ein'] },
+  quart: { en: ['quart', 'quarts', 'a'], de: ['Quart', 'Quarts', 'ein'] },
+  gallon: { en: ['gallon', 'gallons', 'a'], de: ['Gallone', 'Gallonen', 'eine'] },
+  clove: { en: ['clove', 'cloves', 'a'], de: ['Zehe', 'Zehen', 'eine'] },
+  can: { en: ['can', 'cans', 'a'], de: ['Dose', 'Dosen', 'eine'] },
+  jar: { en: ['jar', 'jars', 'a'], de: ['Glas', 'Gläser', 'ein'] },
+  bottle: { en: ['bottle', 'bottles', 'a'], de: ['Flasche', 'Flaschen', 'eine'] },
+  package: { en: ['pack', 'packs', 'a'], de: ['Pck.', 'Pck.', 'eine'] },
+  box: { en: ['box', 'boxes', 'a'], de: ['Schachtel', 'Schachteln', 'eine'] },
+  bag: { en: ['bag', 'bags', 'a'], de: ['Beutel', 'Beutel', 'ein'] },
+  pot: { en: ['pot', 'pots', 'a'], de: ['Topf', 'Töpfe', 'ein'] },
+  tub: { en: ['tub', 'tubs', 'a'], de: ['Becher', 'Becher', 'ein'] },
+  tube: { en: ['tube', 'tubes', 'a'], de: ['Tube', 'Tuben', 'eine'] },
+  cube: { en: ['cube', 'cubes', 'a'], de: ['Würfel', 'Würfel', 'ein'] },
+  bar: { en: ['bar', 'bars', 'a'], de: ['Tafel', 'Tafeln', 'eine'] },
+  pinch: { en: ['pinch', 'pinches', 'a'], de: ['Prise', 'Prisen', 'eine'] },
+  knife_tip: { en: ['knife tip', 'knife tips', 'a'], de: ['Msp.', 'Msp.', 'eine'] },
+  dash: { en: ['dash', 'dashes', 'a'], de: ['Spritzer', 'Spritzer', 'ein'] },
+  drop: { en: ['drop', 'drops', 'a'], de: ['Tropfen', 'Tropfen', 'ein'] },
+  splash: { en: ['splash', 'splashes', 'a'], de: ['Schuss', 'Schuss', 'ein'] },
+  bunch: { en: ['bunch', 'bunches', 'a'], de: ['Bund', 'Bund', 'ein'] },
+  handful: { en: ['handful', 'handfuls', 'a'], de: ['Handvoll', 'Handvoll', 'eine'] },
+  sprig: { en: ['sprig', 'sprigs', 'a'], de: ['Zweig', 'Zweige', 'ein'] },
+  slice: { en: ['slice', 'slices', 'a'], de: ['Scheibe', 'Scheiben', 'eine'] },
+  head: { en: ['head', 'heads', 'a'], de: ['Kopf', 'Köpfe', 'ein'] },
+  stalk: { en: ['stalk', 'stalks', 'a'], de: ['Stange', 'Stangen', 'eine'] },
+  stick: { en: ['stick', 'sticks', 'a'], de: ['Stick', 'Sticks', 'ein'] },
+  sheet: { en: ['sheet', 'sheets', 'a'], de: ['Blatt', 'Blatt', 'ein'] },
+  ball: { en: ['ball', 'balls', 'a'], de: ['Kugel', 'Kugeln', 'eine'] },
+  roll: { en: ['roll', 'rolls', 'a'], de: ['Rolle', 'Rollen', 'eine'] },
+  thumb: { en: ['thumb', 'thumbs', 'a'], de: ['Daumen', 'Daumen', 'ein'] },
+  cm: { en: ['cm'], de: ['cm'] },
+  inch: { en: ['inch', 'inches', 'an'], de: ['Zoll', 'Zoll', 'ein'] },
+};
