@@ -1,0 +1,43 @@
+import { cleanText } from '@core/text';
+import { RECIPE_LIMITS } from '@domain/recipes/recipe';
+
+import { NUMBER_SOURCE, parseNumber } from './numbers';
+
+const TIME_UNITS = [
+  { minutes: 24 * 60, pattern: /^(?:d|days?|tage?n?)$/ },
+  { minutes: 60, pattern: /^(?:h|hrs?|hours?|st|stdn?|stunden?)$/ },
+  { minutes: 1, pattern: /^(?:m|mins?|minutes?|minuten)$/ },
+  { minutes: 1 / 60, pattern: /^(?:s|secs?|seconds?|sek|sekunden?)$/ },
+];
+/** ISO 8601 uses "M" for both months and minutes. Without years, months and "T", the rest reads as free text. */
+const ISO_DATE_PART = /^p(?:\d+y)?(?:\d+m(?=.*[dt]))?(\d+d)?t?(?=\d|$)/;
+const COMPONENT = new RegExp(`(${NUMBER_SOURCE}) ?([a-z]+|$)`, 'g');
+const CLOCK_NOTATION = /(?<![\d:])(\d{1,2}):([0-5]\d)(?::[0-5]\d)?/;
+const NEGATIVE_DURATION = /^(?:pt?)?-\d|^-p/;
+
+/** Sums the components while their units descend, so that "20 min plus 2 hours chilling" is 20. */
+function sumComponents(text: string): number {
+  let totalMinutes = 0;
+  let previousUnitMinutes = Infinity;
+  for (const [, amount = '', unitName] of text.matchAll(COMPONENT)) {
+    const unit = TIME_UNITS.find(({ pattern }) => pattern.test(unitName || 'min'));
+    if (!unit) continue;
+    if (unit.minutes >= previousUnitMinutes) break;
+    totalMinutes += parseNumber(amount) * unit.minutes;
+    previousUnitMinutes = unit.minutes;
+  }
+  return totalMinutes;
+}
+
+/**
+ * Reads a duration given as ISO 8601, a number of minutes, "1:30", or German or English text. Of a range such as
+ * "20–25 min" it returns the upper bound. Zero gives null, because sources write it for an unknown time.
+ */
+export function parseMinutes(value: unknown): number | null {
+  if (typeof value !== 'string' && typeof value !== 'number') return null;
+  const text = cleanText(String(value)).toLowerCase();
+  if (NEGATIVE_DURATION.test(text)) return null;
+
+  const minutes = Math.round(sumComponents(text.replace(ISO_DATE_PART, '$1 ').replace(CLOCK_NOTATION, '$1 h $2 min ')));
+  return minutes >= 1 && minutes <= RECIPE_LIMITS.minutes ? minutes : null;
+}

@@ -1,0 +1,42 @@
+import { FailureError } from '@core/failure';
+import { captureResult } from '@core/result';
+import { MAX_IMAGE_EDGE_PX } from '@domain/media/media-path';
+import type { CallResponse } from '@domain/server/server-api';
+
+import { resizeImage } from '../media/resize-image';
+import type { FetchPolicy } from './fetch-policy';
+import { fetchResource, type FetchOptions } from './fetch-resource';
+import { readRecipePage } from './read-recipe-page';
+
+const MAX_DOWNLOAD_BYTES = 10 * 1024 * 1024;
+
+// The two timeouts leave time for reading and resizing within the callable's 30 seconds.
+const PAGE_FETCH_OPTIONS: FetchOptions = {
+  accept: 'text/html,application/xhtml+xml,*/*;q=0.8',
+  maxBytes: MAX_DOWNLOAD_BYTES,
+  timeoutMs: 12_000,
+};
+const PHOTO_FETCH_OPTIONS: FetchOptions = {
+  accept: 'image/jpeg,image/webp,image/*;q=0.8',
+  maxBytes: MAX_DOWNLOAD_BYTES,
+  timeoutMs: 5000,
+};
+
+/** Returns null for any failure, because a recipe is still useful without its photo. */
+async function fetchPhoto(url: string, policy: FetchPolicy): Promise<Buffer | null> {
+  const image = await captureResult(() => fetchResource(url, policy, PHOTO_FETCH_OPTIONS));
+  return image.ok ? resizeImage(image.value.bytes, MAX_IMAGE_EDGE_PX) : null;
+}
+
+/** Downloads and reads the page at `url`. Throws `recipe_unreadable` if the download fails or holds no recipe. */
+export async function importRecipe(url: string, policy: FetchPolicy): Promise<CallResponse<'importWeb'>> {
+  const page = await captureResult(() => fetchResource(url, policy, PAGE_FETCH_OPTIONS));
+  if (!page.ok) throw new FailureError('recipe_unreadable', `The page request failed: ${page.failure.detail}`);
+
+  const recipe = readRecipePage(page.value.bytes, page.value);
+  if (!recipe) throw new FailureError('recipe_unreadable', 'The page contains no recipe');
+
+  const photo = recipe.imageUrl ? await fetchPhoto(recipe.imageUrl, policy) : null;
+  // The requested URL is kept, not the redirect target, so that the app recognises it when it is entered again.
+  return { draft: { ...recipe.draft, source_url: url }, photo_base64: photo?.toString('base64') ?? null };
+}
