@@ -1,6 +1,12 @@
 import type { DecodedIdToken } from 'firebase-admin/auth';
 import * as logger from 'firebase-functions/logger';
-import { HttpsError, onCall, type CallableOptions, type FunctionsErrorCode } from 'firebase-functions/v2/https';
+import {
+  HttpsError,
+  onCall,
+  type CallableOptions,
+  type FunctionsErrorCode,
+  type Request,
+} from 'firebase-functions/v2/https';
 
 import { FailureError, type FailureCode } from '@core/failure';
 import {
@@ -25,11 +31,17 @@ const STATUS_BY_FAILURE: Partial<Record<FailureCode, FunctionsErrorCode>> = {
   invalid_input: 'invalid-argument',
   not_found: 'not-found',
   rate_limited: 'resource-exhausted',
+  mail_delivery_failed: 'internal',
   unexpected: 'internal',
 };
 
 function createHttpsError(code: FailureCode): HttpsError {
   return new HttpsError(STATUS_BY_FAILURE[code] ?? 'failed-precondition', code, { code });
+}
+
+/** Google's front end appends the peer's address to X-Forwarded-For. Earlier entries come from the client. */
+function getIpAddress(request: Request): string | null {
+  return request.get('x-forwarded-for')?.split(',').at(-1)?.trim() ?? null;
 }
 
 /**
@@ -46,7 +58,7 @@ export function defineCallable<Name extends CallName>(
     if (!request.success) throw createHttpsError('invalid_input');
 
     try {
-      const caller = { token: auth?.token ?? null, ipAddress: rawRequest.ip ?? null };
+      const caller = { token: auth?.token ?? null, ipAddress: getIpAddress(rawRequest) };
       return await handler(request.data as CallRequest<Name>, caller);
     } catch (error) {
       if (error instanceof FailureError) {
