@@ -1,7 +1,7 @@
 import type { Locale } from '@domain/account/locale';
 
 import type { Amount, Unit } from './ingredient';
-import { UNIT_LABELS } from './unit-labels';
+import { UNIT_LABELS } from './vocabulary/unit-labels';
 
 const DECIMAL_MARKS: Record<Locale, string> = { de: ',', en: '.' };
 

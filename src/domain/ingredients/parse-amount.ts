@@ -1,8 +1,21 @@
-import type { Ingredient } from './ingredient';
-import { parseIngredientLine } from './parse-ingredient-line';
+import { cleanText } from '@core/text';
 
-/** Reads the text of an amount field. Returns null unless all of `text` is an amount. */
-export function parseAmount(text: string): Pick<Ingredient, 'quantity' | 'quantity_max' | 'unit'> | null {
-  const { quantity, quantity_max, unit, name } = parseIngredientLine(`${text} food`);
-  return name === 'food' ? { quantity, quantity_max, unit } : null;
+import { NO_AMOUNT, type AmountRange } from './parser/line-state';
+import { isArticle, readMeasure, readUnit } from './parser/read-measure';
+import { tokenizeText } from './parser/tokens';
+
+const MAX_AMOUNT_TEXT_LENGTH = 100;
+
+/** Reads the text of an amount field, as the inverse of `formatAmount`. Returns null if any of `text` would be lost. */
+export function parseAmount(text: string): AmountRange | null {
+  if (text.length > MAX_AMOUNT_TEXT_LENGTH) return null;
+  const tokens = tokenizeText(cleanText(text));
+  if (tokens.length === 0) return NO_AMOUNT;
+
+  const bareUnit = readUnit(tokens, isArticle(tokens, 0) ? 1 : 0);
+  const match =
+    bareUnit?.unit && bareUnit.factor === 1
+      ? { ...bareUnit, amount: { ...NO_AMOUNT, unit: bareUnit.unit } }
+      : readMeasure(tokens, 0);
+  return match?.endIndex === tokens.length && match.notes.every((note) => note === '') ? match.amount : null;
 }

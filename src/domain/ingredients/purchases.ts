@@ -1,8 +1,80 @@
-import { resolveFoodName } from '@domain/foods/identify-food';
+import { identifyFood, resolveFoodName, TAP_WATER_KEY } from '@domain/foods/identify-food';
 
 import type { Ingredient, Purchase } from './ingredient';
+import { parseIngredientLine } from './parse-ingredient-line';
+import { isKnownFood } from './parser/known-foods';
+import type { PhraseTable } from './parser/phrase-table';
+import { joinTokens, tokenizeText } from './parser/tokens';
+import { extractUnitFromName } from './steps/unit-in-name';
+import { DISTRIBUTIVE_NOTE } from './vocabulary/amount-words';
+import { ALTERNATIVE_SEPARATORS, LIST_SEPARATORS } from './vocabulary/description-words';
+import { CONTAINER_UNITS, EXACT_UNITS, VAGUE_UNITS } from './vocabulary/unit-words';
 
+const MAX_SHARED_ENDING_LENGTH = 24;
+
+function splitName(name: string, separators: PhraseTable<true>): string[] {
+  const tokens = tokenizeText(name);
+  const parts: string[] = [];
+  let startIndex = 0;
+  for (let index = 0; index < tokens.length; index++) {
+    const separator = index >= startIndex ? separators.matchPhrase(tokens, index) : null;
+    if (!separator) continue;
+    parts.push(joinTokens(tokens, startIndex, index));
+    startIndex = separator.endIndex;
+  }
+  return [...parts, joinTokens(tokens, startIndex)].filter((part) => part !== '');
+}
+
+/** Splits "Salz und Pfeffer" and "2 Eier + 1 Eigelb", but not "mac and cheese" or "500 g Erbsen und Möhren". */
+function splitListedFoods(ingredient: Ingredient): Ingredient[] {
+  const { name, quantity, quantity_max, unit, note } = ingredient;
+  // Without a quantity a slash lists foods ("Salz/Pfeffer"); with one it offers a choice ("50 g Butter/Margarine").
+  const parts = splitName(quantity === null ? name.replace(/\/(?!\d)/g, ',') : name, LIST_SEPARATORS);
+  if (parts.length < 2 || isKnownFood(name)) return [ingredient];
+
+  const foods = parts.map(parseIngredientLine);
+  const knownFoodCount = foods.filter((food) => isKnownFood(food.name)).length;
+  if (knownFoodCount < 2 || parts.some((part) => part.endsWith('-'))) return [ingredient];
+
+  const appliesToEach = DISTRIBUTIVE_NOTE.test(note ?? '');
+  const isTotal = (EXACT_UNITS.has(unit) || CONTAINER_UNITS.has(unit)) && !appliesToEach;
+  if (isTotal && foods.every((food, index) => food.name === parts[index])) return [ingredient];
+
+  return foods.map((food, index) => ({
+    ...food,
+    ...((index === 0 || appliesToEach) && { quantity, quantity_max, unit }),
+    // A note describes the food that it follows: "Salz und Paprika, edelsüß".
+    note: index === foods.length - 1 ? (note ?? food.note) : food.note,
+  }));
+}
+
+/** Lists what `first` may stand for, given the last alternative: "chicken stock" for "chicken or beef stock". */
+function listCompletions(first: string, last: string): string[] {
+  const characters = [...last.slice(-MAX_SHARED_ENDING_LENGTH)];
+  const endings = characters.map((_, index) => characters.slice(index).join(''));
+  if (first.endsWith('-')) return endings.map((ending) => first.slice(0, -1) + ending);
+  return [...endings.filter((ending) => ending.startsWith(' ')).map((ending) => first + ending), first];
+}
+
+/** Returns the first alternative of "Butter oder Margarine" if it is a known food, so that it merges with other lines. */
+function selectAlternative(name: string): string {
+  const [first, ...others] = splitName(name, ALTERNATIVE_SEPARATORS);
+  const last = others.at(-1);
+  if (first === undefined || last === undefined) return name;
+  if (identifyFood(first).key === TAP_WATER_KEY) return last;
+  return listCompletions(first, last).find(isKnownFood) ?? name;
+}
+
+function toPurchase(ingredient: Ingredient): Purchase {
+  const selectedFood = extractUnitFromName({ ...ingredient, name: selectAlternative(ingredient.name) });
+  const { unit } = selectedFood;
+  // "Bund Petersilie" is one bunch, but "Prise Salz" is nothing to count.
+  const impliesOne = unit !== null && !VAGUE_UNITS.has(unit) && !EXACT_UNITS.has(unit);
+  const quantity = selectedFood.quantity_max ?? selectedFood.quantity ?? (impliesOne ? 1 : null);
+  return { name: resolveFoodName(selectedFood), quantity, unit: quantity === null ? null : unit };
+}
+
+/** Returns what one buys for `ingredient`: at least one food, each at the top of its range. Scale the result. */
 export function listPurchases(ingredient: Ingredient): Purchase[] {
-  const { quantity, quantity_max, unit } = ingredient;
-  return [{ name: resolveFoodName(ingredient), quantity: quantity_max ?? quantity, unit }];
+  return splitListedFoods(ingredient).map(toPurchase);
 }

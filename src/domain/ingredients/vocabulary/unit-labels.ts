@@ -1,6 +1,6 @@
 import type { Locale } from '@domain/account/locale';
 
-import type { Unit } from './ingredient';
+import type { Unit } from '../ingredient';
 
 /** `article` introduces the unit when it has no quantity: "a pinch". */
 type UnitLabel = readonly [singular: string, plural?: string, article?: string];

@@ -1,0 +1,82 @@
+import { parseIngredient } from 'parse-ingredient';
+
+import { ADDITION_SIGNS, NUMBER_WORDS, RANGE_SEPARATORS } from '../vocabulary/amount-words';
+import { UNIT_WORDS } from '../vocabulary/unit-words';
+import type { PhraseMatch } from './phrase-table';
+import type { Tokens } from './tokens';
+
+const FRACTION = /^(?:\d ?[/⁄] ?\d{1,2}|[¼-¾⅐-⅞])$/;
+const INTEGER = /^\d+$/;
+const AMBIGUOUS_THOUSANDS = /^[1-9]\d?[.,]\d{3}$/;
+const THOUSANDS_MARKS = /['’]|[.,](?=\d{3}[.,]\d{1,2}$)/g;
+
+const MAX_CACHE_SIZE = 500;
+
+interface QuantityRange {
+  quantity: number;
+  quantity_max: number | null;
+}
+
+/** `parseIngredient` compiles several Unicode patterns on every call, and recipes repeat few distinct quantities. */
+const rangesByText = new Map<string, QuantityRange | null>();
+
+function evaluateRange(text: string): QuantityRange | null {
+  const cachedRange = rangesByText.get(text);
+  if (cachedRange !== undefined) return cachedRange;
+
+  const [parsed] = parseIngredient(text, { round: false });
+  const range =
+    parsed?.quantity && parsed.description === ''
+      ? { quantity: parsed.quantity, quantity_max: parsed.quantity2 }
+      : null;
+  if (rangesByText.size >= MAX_CACHE_SIZE) rangesByText.clear();
+  rangesByText.set(text, range);
+  return range;
+}
+
+/** The unit decides, because a line does not state its language: "1.250 g" is 1250 g and "1.250 kg" is 1.25 kg. */
+function hasThousandsMark(numeral: string, tokens: Tokens, endIndex: number): boolean {
+  if (!AMBIGUOUS_THOUSANDS.test(numeral)) return false;
+  const separator = RANGE_SEPARATORS.matchPhrase(tokens, endIndex);
+  const unit = UNIT_WORDS.matchPhrase(tokens, separator ? separator.endIndex + 1 : endIndex)?.value.unit;
+  return unit ? unit === 'g' || unit === 'ml' : numeral.endsWith('000');
+}
+
+/** Reads one number word or number token as a numeral with a decimal point and no thousands mark. */
+function readNumeral(tokens: Tokens, startIndex: number): PhraseMatch<string> | null {
+  const numberWord = NUMBER_WORDS.matchPhrase(tokens, startIndex);
+  const token = tokens[startIndex];
+  if (numberWord || token?.kind !== 'number') return numberWord;
+
+  const endIndex = startIndex + 1;
+  if (tokens[endIndex]?.text === '000') return { value: `${token.text}000`, endIndex: endIndex + 1 };
+  const mark = hasThousandsMark(token.text, tokens, endIndex) ? '' : '.';
+  return { value: token.text.replace(THOUSANDS_MARKS, '').replace(/[.,]/, mark), endIndex };
+}
+
+/** Reads a numeral with the fraction that follows it: "1 ½", "1-1/2", "one and a half". */
+function readMixedNumeral(tokens: Tokens, startIndex: number): PhraseMatch<string> | null {
+  const whole = readNumeral(tokens, startIndex);
+  if (!whole || !INTEGER.test(whole.value)) return whole;
+
+  const nextToken = tokens[whole.endIndex];
+  const fractionIndex = nextToken?.key === '-' ? whole.endIndex + 1 : ADDITION_SIGNS.skipPhrase(tokens, whole.endIndex);
+  // "2 halbe Hähnchen" are not 2½.
+  if (fractionIndex === whole.endIndex && nextToken?.kind !== 'number') return whole;
+
+  const fraction = readNumeral(tokens, fractionIndex);
+  if (!fraction || !FRACTION.test(fraction.value)) return whole;
+  return { value: `${whole.value} ${fraction.value}`, endIndex: fraction.endIndex };
+}
+
+/** Reads a quantity or an ascending range, written in digits or words in either language. */
+export function readQuantity(tokens: Tokens, startIndex: number): PhraseMatch<QuantityRange> | null {
+  const lower = readMixedNumeral(tokens, startIndex);
+  if (!lower) return null;
+
+  const separator = RANGE_SEPARATORS.matchPhrase(tokens, lower.endIndex);
+  const upper = separator && readMixedNumeral(tokens, separator.endIndex);
+  const range = evaluateRange(upper && upper.value !== lower.value ? `${lower.value} to ${upper.value}` : lower.value);
+  if (!range || (range.quantity_max !== null && range.quantity_max <= range.quantity)) return null;
+  return { value: range, endIndex: (upper ?? lower).endIndex };
+}

@@ -1,0 +1,113 @@
+import { isKnownFood, MAX_FOOD_WORD_COUNT } from '../parser/known-foods';
+import type { LineState } from '../parser/line-state';
+import { readMeasure } from '../parser/read-measure';
+import { getBracketContent, joinTokens, type Tokens } from '../parser/tokens';
+import {
+  ADDITION_SIGNS,
+  DISTRIBUTIVE_NOTE,
+  NAME_CONNECTORS,
+  NAMES_WITH_NUMBERS,
+  VAGUE_QUANTITIES,
+} from '../vocabulary/amount-words';
+import { ALTERNATIVE_SEPARATORS, LIST_SEPARATORS, NOTE_OPENERS, PREPOSITIONS } from '../vocabulary/description-words';
+import { VAGUE_UNITS } from '../vocabulary/unit-words';
+import { readDescriptors, skipDescriptors } from './descriptors';
+
+const SEPARATOR_KEYS = new Set([',', ';', ':', '|', '=']);
+
+/** A dash separates unless it is a hyphen: "Omega-3", "Kalbs- oder Schweineschnitzel", "Zitronensaft und -schale". */
+function isSeparator(tokens: Tokens, index: number): boolean {
+  const token = tokens[index];
+  if (token?.key !== '-') return token !== undefined && SEPARATOR_KEYS.has(token.key);
+  const isConjunction = (neighbourIndex: number) =>
+    LIST_SEPARATORS.matchPhrase(tokens, neighbourIndex) ?? ALTERNATIVE_SEPARATORS.matchPhrase(tokens, neighbourIndex);
+  if (isConjunction(index - 1) || isConjunction(index + 1)) return false;
+  if (tokens[index - 1]?.kind === 'number' && tokens[index + 1]?.kind === 'number') return false;
+  return token.text === '—' || token.hasLeadingSpace || tokens[index + 1]?.hasLeadingSpace === true;
+}
+
+/** Returns whether the words from `startIndex` up to the next separator or note are a known food. */
+function startsListedFood(tokens: Tokens, startIndex: number): boolean {
+  const candidate = tokens.slice(startIndex, startIndex + MAX_FOOD_WORD_COUNT);
+  const boundaryIndex = candidate.findIndex(
+    ({ kind }, index) =>
+      kind !== 'word' || NOTE_OPENERS.matchPhrase(candidate, index) || LIST_SEPARATORS.matchPhrase(candidate, index),
+  );
+  const endIndex = boundaryIndex < 0 ? candidate.length : boundaryIndex;
+  const nounIndex = skipDescriptors(candidate, 0);
+  return nounIndex < endIndex && isKnownFood(joinTokens(candidate, nounIndex, endIndex));
+}
+
+/** An amount applies to one food, so only a line without one, or with "je" or "each", is read as a list. */
+function canListFoods({ tokens, amount, notes }: LineState): boolean {
+  if (amount && !VAGUE_UNITS.has(amount.unit) && !notes.some((note) => DISTRIBUTIVE_NOTE.test(note))) return false;
+  return !tokens.some(({ key }) => key === 'or' || key === 'oder');
+}
+
+/** Returns the index after the exact or vague amount at `startIndex`, or `startIndex` if there is none. */
+function skipAmount(tokens: Tokens, startIndex: number): number {
+  return (VAGUE_QUANTITIES.matchPhrase(tokens, startIndex) ?? readMeasure(tokens, startIndex))?.endIndex ?? startIndex;
+}
+
+/** A further food stays in the name, where `listPurchases` finds it: "Salz, Pfeffer", "2 Eier + 1 Eigelb". */
+function startsFurtherFood(tokens: Tokens, index: number, isList: boolean): boolean {
+  const separator = LIST_SEPARATORS.matchPhrase(tokens, index);
+  if (!separator) return false;
+  const nameIndex = NAME_CONNECTORS.skipPhrase(tokens, skipAmount(tokens, separator.endIndex));
+  return (isList || nameIndex > separator.endIndex) && startsListedFood(tokens, nameIndex);
+}
+
+/** "or 2 tsp dried", "und etwas mehr" */
+function startsFurtherAmount(tokens: Tokens, index: number): boolean {
+  const conjunction = ADDITION_SIGNS.matchPhrase(tokens, index) ?? ALTERNATIVE_SEPARATORS.matchPhrase(tokens, index);
+  if (!conjunction || NAMES_WITH_NUMBERS.matchPhrase(tokens, index - 1)) return false;
+  return skipAmount(tokens, conjunction.endIndex) > conjunction.endIndex;
+}
+
+function findNoteStart(line: LineState): number {
+  const { tokens } = line;
+  const isList = canListFoods(line);
+  // The search starts after the first noun, so that "boneless, skinless chicken" stays one name.
+  const firstWordIndex = Math.max(
+    tokens.findIndex(({ kind }) => kind !== 'symbol'),
+    0,
+  );
+  for (let index = skipDescriptors(tokens, firstWordIndex) + 1; index < tokens.length; index++) {
+    if (startsFurtherFood(tokens, index, isList)) continue;
+    if (isSeparator(tokens, index) || NOTE_OPENERS.matchPhrase(tokens, index) || startsFurtherAmount(tokens, index)) {
+      return index;
+    }
+  }
+  return tokens.length;
+}
+
+/** Moves brackets, and everything from the first separator or phrase such as "zum Braten", to the notes. */
+export function extractNotes(line: LineState): LineState {
+  const noteIndex = findNoteStart(line);
+  const nameTokens = line.tokens.slice(0, noteIndex);
+  const bracketNotes = nameTokens.filter(({ kind }) => kind === 'bracketed').map(getBracketContent);
+  const trailingNote = joinTokens(line.tokens, isSeparator(line.tokens, noteIndex) ? noteIndex + 1 : noteIndex);
+  const lastToken = line.tokens.at(-1);
+  const isOneBracket = lastToken?.kind === 'bracketed' && lastToken.text === trailingNote;
+  return {
+    ...line,
+    tokens: nameTokens.filter(({ kind }) => kind !== 'bracketed'),
+    notes: [...line.notes, ...bracketNotes, isOneBracket ? getBracketContent(lastToken) : trailingNote],
+  };
+}
+
+/** Moves a preparation that follows the name without a comma to the notes: "Petersilie fein gehackt". */
+export function extractTrailingPreparation(line: LineState): LineState {
+  const { tokens } = line;
+  let index = skipDescriptors(tokens, 0) + 1;
+  while (index < tokens.length) {
+    const descriptors = readDescriptors(tokens, index);
+    const endIndex = descriptors.at(-1)?.endIndex ?? index;
+    const endsName = tokens[endIndex]?.kind !== 'word' || PREPOSITIONS.matchPhrase(tokens, endIndex) !== null;
+    if (endsName && descriptors.some(({ kind }) => kind === 'preparation' || kind === 'size')) {
+      return { ...line, tokens: tokens.slice(0, index), notes: [...line.notes, joinTokens(tokens, index)] };
+    }
+    index = endIndex + 1;
+  }
+  return line;
+}
