@@ -19,5 +19,5 @@ export function drawTable(tableColor: string, stripeColor: string, napkinAngle: 
 }
 
 export function drawPlate(rimColor: string, wellColor: string): string {
-  return drawCircle(372, SHADOW_COLOR, 14, 20) + drawCircle(370, rimColor) + drawCircle(318, wellColor);
+  return drawCircle(388, SHADOW_COLOR, 8, 12) + drawCircle(370, rimColor) + drawCircle(318, wellColor);
 }

@@ -1,5 +1,6 @@
 import { cleanText } from '@core/text';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe';
+import type { RecipeDraft } from '@domain/recipes/recipe-draft';
 
 import { NUMBER_SOURCE, parseNumber } from './numbers';
 
@@ -40,4 +41,15 @@ export function parseMinutes(value: unknown): number | null {
 
   const minutes = Math.round(sumComponents(text.replace(ISO_DATE_PART, '$1 ').replace(CLOCK_NOTATION, '$1 h $2 min ')));
   return minutes >= 1 && minutes <= RECIPE_LIMITS.minutes ? minutes : null;
+}
+
+type StatedTimes = Record<'prepMinutes' | 'cookMinutes' | 'totalMinutes', number | null>;
+
+/** A recipe has no total time. Where a source states no cooking time, the total less the preparation takes its place. */
+export function resolveTimes(times: StatedTimes): Pick<RecipeDraft, 'prep_min' | 'cook_min'> {
+  const remainingMinutes = (times.totalMinutes ?? 0) - (times.prepMinutes ?? 0);
+  return {
+    prep_min: times.prepMinutes,
+    cook_min: times.cookMinutes ?? (remainingMinutes > 0 ? remainingMinutes : null),
+  };
 }

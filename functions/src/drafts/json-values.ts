@@ -11,3 +11,16 @@ export function isJsonObject(value: unknown): value is JsonObject {
 export function listValues(value: unknown): unknown[] {
   return [value].flat(MAX_JSON_DEPTH).filter((item) => item !== null && item !== undefined);
 }
+
+/** Returns the non-blank texts of a property. An object stands for its `@value`, `name` or `text`. */
+export function listTexts(value: unknown): string[] {
+  return listValues(value)
+    .map((item) => (isJsonObject(item) ? (item['@value'] ?? item.name ?? item.text) : item))
+    .flatMap((item) => (typeof item === 'string' || typeof item === 'number' ? String(item).trim() : []))
+    .filter((text) => text !== '');
+}
+
+/** Returns the first non-blank text of any of `values`, or an empty string. */
+export function getFirstText(...values: unknown[]): string {
+  return listTexts(values)[0] ?? '';
+}

@@ -1,20 +1,75 @@
-import { convertHtmlToLines } from './html-text';
-import { isJsonObject, listValues, MAX_JSON_DEPTH } from './json-values';
+import { foldText } from '@core/text';
 
-const STEP_MARKER = /^(?:(?:step|schritt) \d{1,2}\b[.:)]?|\d{1,2}\. schritt\b:?|\d{1,2}(?:\.\)?|\))(?!\d)|[•*–-] )\s*/i;
+import { convertHtmlToLines, convertHtmlToText } from './html-text';
+import { getFirstText, isJsonObject, listValues, MAX_JSON_DEPTH, type JsonObject } from './json-values';
+import { classifySectionLabel } from './section-labels';
 
-function listStepLines(value: unknown, depth: number): string[] {
+const MAX_HEADING_LENGTH = 60;
+const STEP_MARKER =
+  /^(?:(?:step|schritt) ?\d{1,2}(?: ?(?:of|von|\/) ?\d{1,2})?\b ?[.:)–-]?|\d{1,2}\.? schritt\b:?|\d{1,2}(?:\.\)?|\)|:?$)(?!\d)|[•*–-] ) ?/i;
+const INLINE_STEP_NUMBER = /(?<=[.!?)]) ?(?<!\d\.)(?=\d{1,2}[.)] ?\p{Lu})/u;
+/** What remains of a paragraph break when a site removes the tags from its steps: "…until soft.Add the rice". */
+const MISSING_PARAGRAPH_BREAK = /(?<=\p{Ll}{3}[.!]),?(?=\p{Lu}\p{Ll})/u;
+
+/** Splits a text that holds the whole method. */
+function splitMethod(lines: string[]): string[] {
+  const [firstLine = ''] = lines;
+  if (lines.length > 1) return lines;
+  return firstLine.split(STEP_MARKER.test(firstLine) ? INLINE_STEP_NUMBER : MISSING_PARAGRAPH_BREAK);
+}
+
+function getLetters(text: string): string {
+  return foldText(text).replace(/\P{L}/gu, '');
+}
+
+/** Reads a `HowToStep`, `HowToSection` or `ItemList`. Its name is a heading unless it only repeats the text. */
+function listNodeEntries(node: JsonObject, isWholeMethod: boolean, depth: number): string[] {
+  const content = [node.itemListElement, node.item, node.text, node.description].find((value) =>
+    listValues(value).some(Boolean),
+  );
+  if (!content) return listEntries(node.name, isWholeMethod, depth);
+
+  const entries = listEntries(content, isWholeMethod, depth);
+  const name = convertHtmlToText(getFirstText(node.name));
+  const isHeading = name.length < MAX_HEADING_LENGTH && !getLetters(entries[0] ?? '').includes(getLetters(name));
+  return isHeading ? [formatStepHeading(name), ...entries] : entries;
+}
+
+/** Returns one entry per list item, or one per line if a single text holds the whole method. */
+function listEntries(value: unknown, isWholeMethod: boolean, depth: number): string[] {
   if (depth > MAX_JSON_DEPTH) return [];
-  return listValues(value).flatMap((item) => {
-    if (typeof item === 'string') return convertHtmlToLines(item);
-    if (!isJsonObject(item)) return [];
-    return listStepLines(item.itemListElement || item.text || item.description || item.name, depth + 1);
+  const items = listValues(value);
+  const isOnlyItem = isWholeMethod && items.length === 1;
+  return items.flatMap((item) => {
+    if (isJsonObject(item)) return listNodeEntries(item, isOnlyItem, depth + 1);
+    if (typeof item !== 'string') return [];
+    return isOnlyItem ? splitMethod(convertHtmlToLines(item)) : convertHtmlToText(item);
   });
 }
 
-/** Converts text, HTML, a list of either, or schema.org steps and sections to steps without their numbering. */
+/** Marks `text` so that `parseSteps` reads it as the heading of the next step. */
+export function formatStepHeading(text: string): string {
+  return `${text.replace(/ ?[.:]$/, '')}:`;
+}
+
+/**
+ * Converts text, HTML, a list of either, or schema.org steps and sections to steps without their numbering. A recipe
+ * has no step headings, so a heading becomes the start of its first step: "For the sauce: Melt the butter."
+ */
 export function parseSteps(value: unknown): string[] {
-  return listStepLines(value, 0)
-    .map((line) => line.replace(STEP_MARKER, ''))
-    .filter((step) => step !== '');
+  const entries = listEntries(value, true, 0)
+    .map((entry) => entry.replace(STEP_MARKER, ''))
+    .filter((entry) => /[\p{L}\p{N}]/u.test(entry) && classifySectionLabel(entry) !== 'steps');
+
+  const steps: string[] = [];
+  let pendingHeadings = '';
+  for (const entry of entries) {
+    if (entry.endsWith(':') && entry.length <= MAX_HEADING_LENGTH) {
+      pendingHeadings += `${entry} `;
+    } else {
+      steps.push(pendingHeadings + entry);
+      pendingHeadings = '';
+    }
+  }
+  return pendingHeadings ? [...steps, pendingHeadings.trim()] : steps;
 }
