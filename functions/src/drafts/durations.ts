@@ -30,16 +30,19 @@ function sumComponents(text: string): number {
   return totalMinutes;
 }
 
+function readDurationText(value: string): number {
+  const text = cleanText(value).toLowerCase();
+  if (NEGATIVE_DURATION.test(text)) return 0;
+  return sumComponents(text.replace(ISO_DATE_PART, '$1 ').replace(CLOCK_NOTATION, '$1 h $2 min '));
+}
+
 /**
  * Reads a duration given as ISO 8601, a number of minutes, "1:30", or German or English text. Of a range such as
  * "20–25 min" it returns the upper bound. Zero gives null, because sources write it for an unknown time.
  */
 export function parseMinutes(value: unknown): number | null {
   if (typeof value !== 'string' && typeof value !== 'number') return null;
-  const text = cleanText(String(value)).toLowerCase();
-  if (NEGATIVE_DURATION.test(text)) return null;
-
-  const minutes = Math.round(sumComponents(text.replace(ISO_DATE_PART, '$1 ').replace(CLOCK_NOTATION, '$1 h $2 min ')));
+  const minutes = Math.round(typeof value === 'number' ? value : readDurationText(value));
   return minutes >= 1 && minutes <= RECIPE_LIMITS.minutes ? minutes : null;
 }
 

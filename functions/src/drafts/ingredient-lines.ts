@@ -25,8 +25,10 @@ export function startsWithNumber(line: string): boolean {
   return LEADING_NUMBER.test(line);
 }
 
-export function namesKnownFood(line: string): boolean {
-  return identifyFood(parseIngredientLine(line).name).aisle !== null;
+/** Tests whether `line` has a kitchen unit or names a food of the dictionary. */
+export function isIngredientLine(line: string): boolean {
+  const { quantity, unit, name } = parseIngredientLine(line);
+  return (quantity !== null && unit !== null) || identifyFood(name).aisle !== null;
 }
 
 export function removeTemplateArtefacts(line: string): string {
@@ -40,7 +42,7 @@ function splitCommaList(line: string): string[] {
 
   const lines: string[] = [];
   for (const fragment of fragments) {
-    const isNote = lines.length > 0 && !startsWithNumber(fragment) && !namesKnownFood(fragment);
+    const isNote = lines.length > 0 && !startsWithNumber(fragment) && !isIngredientLine(fragment);
     lines.push(isNote ? `${lines.pop()}, ${fragment}` : fragment);
   }
   return lines;

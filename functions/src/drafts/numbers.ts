@@ -8,7 +8,8 @@ const FRACTION_VALUES = new Map([
 ]);
 const FRACTION_SOURCE = [...FRACTION_VALUES.keys()].join('|');
 const TRAILING_FRACTION = new RegExp(`(?:${FRACTION_SOURCE})$`);
-const THOUSANDS_SEPARATOR = /(?<=^[1-9]\d{0,2})[.,](?=\d{3}(?!\d))/;
+/** Matches after a single digit only: an energy of "312.125" has decimals. */
+const THOUSANDS_SEPARATOR = /(?<=^[1-9])[.,](?=\d{3}(?!\d))/;
 
 /** Regular expression source for a number in German or English text: "12", "1,5", "1.250", "1½" or "1 1/2". */
 export const NUMBER_SOURCE = String.raw`(?<!\d)(?:(?:\d{1,3} ?)?(?:${FRACTION_SOURCE})|\d{1,9}(?:[.,]\d{1,20}){0,2})`;

@@ -7,10 +7,12 @@ import { NUMBER_SOURCE, parseNumber } from './numbers';
 const KILOJOULES_PER_KILOCALORIE = 4.184;
 const AMOUNT = `(${NUMBER_SOURCE})`;
 const FIRST_AMOUNT = new RegExp(`^[^\\d-]*${AMOUNT}`);
-const KILOCALORIES = new RegExp(`${AMOUNT} ?kcal\\b(?!:)`);
+const KILOCALORIES = new RegExp(`${AMOUNT} ?(?:k?cals?|calories|kalorien)\\b(?!:)`);
 const KILOJOULES = new RegExp(`${AMOUNT} ?kj\\b`);
 const PER_100_GRAMS = /\b(?:per|pro|je) 100 ?(?:g|ml)/;
 const PER_SERVING = /\b(?:per|pro|je) (?:serving|portion|person|stuck)/;
+/** Removed so that "Serving size: 1 Calories 420" does not read as 1 calorie. */
+const SERVING_COUNT = /\b(?:serving size|servings|serves|portionen):? \d+/g;
 const FAT_SUBTYPE = /(?:saturated|\bsat\.?|\btrans|gesattigte[sn]?)[ -]?(?:fats?|fette?)\b/g;
 
 /** Regular expression sources for the folded labels of each nutrient. */
@@ -20,13 +22,11 @@ const LABELS = {
   fat_g: '(?:total )?fats?|fette?|f',
   carbs_g: '(?:total )?(?:carbohydrates?|carbs?)|kohlenhydrate?|kh',
 };
-const ANY_LABEL = `(?:${Object.values(LABELS).join('|')})\\b`;
+const NUTRIENT_LABEL = `(?:${LABELS.protein_g}|${LABELS.fat_g}|${LABELS.carbs_g})\\b`;
 const GRAMS = '(?:g|gr|grams?|gramm)\\b';
 const LABEL_SUFFIX = '(?: \\(\\w{1,4}\\))?[ :=.]{0,3}(?:ca\\. ?)?';
-const FIRST_PAIR = new RegExp(
-  `(?<leadingLabel>\\b${ANY_LABEL}${LABEL_SUFFIX})\\d|\\d ?(?:${GRAMS} ${ANY_LABEL}(?!:)|(?<energy>${LABELS.kcal})\\b(?!:))`,
-  'g',
-);
+/** Matches the first nutrient label together with an amount in grams that directly precedes it. */
+const FIRST_NUTRIENT = new RegExp(`(?<leadingAmount>\\d ?${GRAMS} )?\\b${NUTRIENT_LABEL}(?<colon>:)?`);
 
 function findGrams(text: string, pattern: RegExp): number | null {
   const amount = pattern.exec(text)?.[1];
@@ -64,13 +64,13 @@ export function parseNutrition(value: unknown): Nutrition | null {
 
 /** In "fat 9 g protein 4 g" each amount has a label on both sides, so the first pair decides the order for all. */
 function hasLeadingLabels(text: string): boolean {
-  const firstPair = [...text.matchAll(FIRST_PAIR)].find(({ groups }) => !groups?.energy);
-  return Boolean(firstPair?.groups?.leadingLabel);
+  const { leadingAmount, colon } = FIRST_NUTRIENT.exec(text)?.groups ?? {};
+  return !leadingAmount || Boolean(colon);
 }
 
 /** Reads values per serving from text such as "Calories: 420, Fat: 12 g" or "ca. 420 kcal, 18 g E, 12 g F, 50 g KH". */
 export function parseNutritionText(text: string): Nutrition | null {
-  const foldedText = foldText(text.replace(/[\r\n]+/g, ' | ')).replace(FAT_SUBTYPE, 'subtype');
+  const foldedText = foldText(text).replace(FAT_SUBTYPE, 'subtype').replace(SERVING_COUNT, '');
   const servingIndex = foldedText.search(PER_SERVING);
   const hasValuesPer100Grams = PER_100_GRAMS.test(foldedText);
   if (hasValuesPer100Grams && servingIndex < 0) return null;

@@ -2,7 +2,7 @@ import { foldText } from '@core/text';
 import { groupIngredientLines } from '@domain/ingredients/headings';
 import type { DraftIngredient } from '@domain/recipes/recipe-draft';
 
-import { namesKnownFood, startsWithNumber } from '../../drafts/ingredient-lines';
+import { isIngredientLine, startsWithNumber } from '../../drafts/ingredient-lines';
 import { hasClassHint, isSentence, type PageRow } from './page-rows';
 
 const MAX_LINE_LENGTH = 250;
@@ -83,7 +83,7 @@ function scoreCluster({ rows, isLabelled }: RowCluster): number {
   const amountCount = rows.filter(hasAmount).length;
   if (!isLabelled && (amountCount < 3 || amountCount < rows.length / 3)) return 0;
 
-  const foodCount = rows.filter((row) => (hasAmount(row) || !row.isLink) && namesKnownFood(row.text)).length;
+  const foodCount = rows.filter((row) => (hasAmount(row) || !row.isLink) && isIngredientLine(row.text)).length;
   if (foodCount < 2 || foodCount < rows.length / (isLabelled ? 4 : 3)) return 0;
   return (amountCount + foodCount / 4) * (isLabelled ? 2 : 1);
 }
@@ -101,7 +101,7 @@ function readCluster(rows: PageRow[], cluster: RowCluster): DraftIngredient[] {
   const lines = rows.slice(Math.max(cluster.startIndex - 1, 0), cluster.endIndex).flatMap((row, index) => {
     const heading = readGroupHeading(row, { isFirstGroup: index === 0 });
     if (!memberRows.has(row)) return heading ? `${heading}:` : [];
-    return heading && !(row.isItem && namesKnownFood(row.text)) ? `${heading}:` : row.text;
+    return heading && !(row.isItem && isIngredientLine(row.text)) ? `${heading}:` : row.text;
   });
   return removeRepetition(groupIngredientLines(lines));
 }
