@@ -13,19 +13,20 @@ const CONVERSIONS: Partial<Record<Unit, { baseUnit: Unit; factor: number }>> = {
 
 const LARGER_UNITS: Partial<Record<Unit, Unit>> = { g: 'kg', ml: 'l', tsp: 'tbsp' };
 
-const FLOAT_TOLERANCE = 1e-6;
+const RELATIVE_TOLERANCE = 1e-12;
 
 function getConversion(unit: Unit): { baseUnit: Unit; factor: number } {
   return CONVERSIONS[unit] ?? { baseUnit: unit, factor: 1 };
 }
 
-/** Removes floating-point error (0.1 + 0.2) and keeps a computed quantity within `MAX_QUANTITY`. */
+/** Removes floating-point error (0.1 + 0.2), keeps a third at full precision, and caps at `MAX_QUANTITY`. */
 function normalizeQuantity(quantity: number): number {
-  return Math.min(Number(quantity.toPrecision(14)), MAX_QUANTITY);
+  const rounded = Math.round(quantity * 1e6) / 1e6;
+  return Math.min(isAlmostEqual(quantity, rounded) ? rounded : quantity, MAX_QUANTITY);
 }
 
-function fitsTwoDecimals(quantity: number): boolean {
-  return Math.abs(quantity * 100 - Math.round(quantity * 100)) < FLOAT_TOLERANCE;
+function isAlmostEqual(first: number, second: number): boolean {
+  return Math.abs(first - second) <= first * RELATIVE_TOLERANCE;
 }
 
 /** Returns a key that is equal for exactly those units whose amounts can be summed. */
@@ -53,9 +54,8 @@ export function sumAmounts(amounts: readonly Amount[]): Amount {
   const largerUnit = firstAmount.unit && LARGER_UNITS[firstAmount.unit];
   if (largerUnit) {
     const quantity = total / getConversion(largerUnit).factor;
-    if (quantity > 1 - FLOAT_TOLERANCE && fitsTwoDecimals(quantity)) {
-      return { quantity: Math.round(quantity * 100) / 100, unit: largerUnit };
-    }
+    const rounded = Math.round(quantity * 100) / 100;
+    if (rounded >= 1 && isAlmostEqual(quantity, rounded)) return { quantity: rounded, unit: largerUnit };
   }
   return { quantity: total, unit: firstAmount.unit };
 }

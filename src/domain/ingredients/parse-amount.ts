@@ -3,6 +3,7 @@ import { cleanText } from '@core/text';
 import { NO_AMOUNT, type AmountRange } from './parser/line-state';
 import { isArticle, readMeasure, readUnit } from './parser/read-measure';
 import { tokenizeText } from './parser/tokens';
+import { MULTIPLICATION_SIGNS } from './vocabulary/amount-words';
 
 const MAX_AMOUNT_TEXT_LENGTH = 100;
 
@@ -17,5 +18,6 @@ export function parseAmount(text: string): AmountRange | null {
     bareUnit?.unit && bareUnit.factor === 1
       ? { ...bareUnit, amount: { ...NO_AMOUNT, unit: bareUnit.unit } }
       : readMeasure(tokens, 0);
-  return match?.endIndex === tokens.length && match.notes.every((note) => note === '') ? match.amount : null;
+  if (!match || match.notes.some((note) => note !== '')) return null;
+  return MULTIPLICATION_SIGNS.skipPhrase(tokens, match.endIndex) === tokens.length ? match.amount : null;
 }

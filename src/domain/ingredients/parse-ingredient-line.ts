@@ -5,7 +5,7 @@ import { NO_AMOUNT, type LineState } from './parser/line-state';
 import { removeListMarker } from './parser/list-marker';
 import { joinTokens, resolveInflectionMarkers, tokenizeText } from './parser/tokens';
 import { extractLeadingDescriptors } from './steps/descriptors';
-import { extractLeadingAmount, extractPieceWord } from './steps/leading-amount';
+import { extractAlternativeCount, extractLeadingAmount, extractPieceWord } from './steps/leading-amount';
 import { extractNotes, extractTrailingPreparation } from './steps/notes';
 import { extractFoodPart, extractLabel, extractQualifiers, extractVagueQuantity } from './steps/prefixes';
 import { extractAmountFromNotes, extractTrailingAmount } from './steps/trailing-amount';
@@ -18,6 +18,7 @@ const STEPS: readonly ((line: LineState) => LineState)[] = [
   extractVagueQuantity,
   extractFoodPart,
   extractLeadingAmount,
+  extractAlternativeCount,
   extractPieceWord,
   extractLeadingDescriptors,
   extractNotes,

@@ -1,8 +1,16 @@
 import { scaleQuantity } from '../amounts';
 import { MAX_QUANTITY } from '../ingredient';
-import { ARTICLES } from '../vocabulary/amount-words';
-import { UNIT_MODIFIERS, UNIT_WORDS, VAGUE_UNITS, type UnitDefinition } from '../vocabulary/unit-words';
+import { ARTICLES, NAME_CONNECTORS } from '../vocabulary/amount-words';
+import {
+  CASE_SENSITIVE_UNITS,
+  TRAILING_UNIT_MODIFIERS,
+  UNIT_MODIFIERS,
+  UNIT_WORDS,
+  VAGUE_UNITS,
+  type UnitDefinition,
+} from '../vocabulary/unit-words';
 import { NO_AMOUNT, type AmountRange } from './line-state';
+import type { PhraseMatch } from './phrase-table';
 import { readQuantity } from './read-quantity';
 import { joinTokens, type Tokens } from './tokens';
 
@@ -15,7 +23,7 @@ export interface AmountMatch {
   endIndex: number;
 }
 
-export interface UnitMatch extends UnitDefinition {
+interface UnitMatch extends UnitDefinition {
   notes: readonly string[];
   endIndex: number;
 }
@@ -25,22 +33,29 @@ export function skipUnitModifiers(tokens: Tokens, startIndex: number): number {
   return modifier ? skipUnitModifiers(tokens, modifier.endIndex) : startIndex;
 }
 
-/** Reads a unit and, as a note, the modifiers before it. `quantity` is the number that precedes them. */
+function matchUnitWord(tokens: Tokens, index: number): PhraseMatch<UnitDefinition> | null {
+  const token = tokens[index];
+  const unit = token && CASE_SENSITIVE_UNITS.get(token.text);
+  if (unit) return { value: { unit, factor: 1 }, endIndex: index + 1 };
+  // Without a dot or hyphen, "in" is the preposition: "4 in Öl eingelegte Tomaten".
+  if (token?.hasLeadingSpace && /^in$/i.test(token.text)) return null;
+  return UNIT_WORDS.matchPhrase(tokens, index);
+}
+
+/** Reads a unit and, as notes, the modifiers around it. `quantity` is the number that precedes them. */
 export function readUnit(tokens: Tokens, startIndex: number, quantity = 1): UnitMatch | null {
-  const isGram = tokens[startIndex]?.key === 'gr' && quantity > MAX_COUNT_OF_LARGE_ITEMS;
-  const unitIndex = isGram ? startIndex : skipUnitModifiers(tokens, startIndex);
-  const match = UNIT_WORDS.matchPhrase(tokens, unitIndex);
+  const { key, text = '' } = tokens[startIndex] ?? {};
+  const startsWithUnit = CASE_SENSITIVE_UNITS.has(text) || (key === 'gr' && quantity > MAX_COUNT_OF_LARGE_ITEMS);
+  const unitIndex = startsWithUnit ? startIndex : skipUnitModifiers(tokens, startIndex);
+  const match = matchUnitWord(tokens, unitIndex);
   if (!match) return null;
 
-  const unitText = tokens[unitIndex]?.text ?? '';
-  // Without a dot or hyphen, "in" is the preposition: "4 in Öl eingelegte Tomaten".
-  if (/^in$/i.test(unitText) && tokens[unitIndex]?.hasLeadingSpace) return null;
-  // Only letter case tells "T" from "t".
-  const unit = /^T\.?$/.test(unitText) ? 'tbsp' : match.value.unit;
   // Sites that add the unit to a text that already has it publish "100 g g Oliven".
-  const repetition = UNIT_WORDS.matchPhrase(tokens, match.endIndex);
-  const endIndex = repetition?.value === match.value ? repetition.endIndex : match.endIndex;
-  return { unit, factor: match.value.factor, notes: [joinTokens(tokens, startIndex, unitIndex)], endIndex };
+  const repetition = matchUnitWord(tokens, match.endIndex);
+  const unitEndIndex = repetition?.value === match.value ? repetition.endIndex : match.endIndex;
+  const endIndex = TRAILING_UNIT_MODIFIERS.skipPhrase(tokens, unitEndIndex);
+  const notes = [joinTokens(tokens, startIndex, unitIndex), joinTokens(tokens, unitEndIndex, endIndex)];
+  return { ...match.value, notes, endIndex };
 }
 
 export function isArticle(tokens: Tokens, startIndex: number): boolean {
@@ -56,7 +71,9 @@ export function readMeasure(tokens: Tokens, startIndex: number): AmountMatch | n
   const { quantity, quantity_max } = range.value;
   const upperBound = quantity_max ?? quantity;
   const nextToken = tokens[range.endIndex];
-  const unitMatch = readUnit(tokens, nextToken?.key === '-' ? range.endIndex + 1 : range.endIndex, upperBound);
+  // Only a fraction takes a connector before its unit: "half a cup".
+  const unitIndex = upperBound < 1 ? NAME_CONNECTORS.skipPhrase(tokens, range.endIndex) : range.endIndex;
+  const unitMatch = readUnit(tokens, nextToken?.key === '-' ? unitIndex + 1 : unitIndex, upperBound);
   if (upperBound * (unitMatch?.factor ?? 1) > MAX_QUANTITY) return null;
 
   if (nextToken && !nextToken.hasLeadingSpace && /^["”″]$/.test(nextToken.text)) {

@@ -51,7 +51,7 @@ function readNumeral(tokens: Tokens, startIndex: number): PhraseMatch<string> | 
   const endIndex = startIndex + 1;
   if (tokens[endIndex]?.text === '000') return { value: `${token.text}000`, endIndex: endIndex + 1 };
   const mark = hasThousandsMark(token.text, tokens, endIndex) ? '' : '.';
-  return { value: token.text.replace(THOUSANDS_MARKS, '').replace(/[.,]/, mark), endIndex };
+  return { value: token.text.replace(THOUSANDS_MARKS, '').replace(/[.,]/g, mark), endIndex };
 }
 
 /** Reads a numeral with the fraction that follows it: "1 ½", "1-1/2", "one and a half". */

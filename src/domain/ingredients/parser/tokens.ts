@@ -10,11 +10,11 @@ export interface Token {
 export type Tokens = readonly Token[];
 
 /** An optional inflection after a word: "Ei(er)", "egg(s)", "Zehe/n". */
-const INFLECTION_MARKER = /\(-?(e?[nrs]|e|nen)\)|\/-?(e?[nrs]|e)(?![a-zäöüß])/gi;
+const INFLECTION_MARKER = /\(-?(e?[nrs]|e|se|nen)\)|\/-?(e?[nrs]|e)(?![a-zäöüß])/gi;
 
 /** Captures a number, else a word with its hyphens, inflection marker and abbreviation dot, else any one character. */
 const TOKEN_PATTERN =
-  /(\d+(?:(?:[.,'’]| ?[/⁄] ?)\d+)*|\B\.\d+|[¼-¾⅐-⅞])|(\p{L}[\p{L}\p{M}]*(?:\.?[-'’]\p{L}+)*(?:\(-?(?:e?[nrs]|e|nen)\)|\/-?(?:e?[nrs]|e)(?!\p{L}))?\.?)|\S/giu;
+  /(\d+(?:(?:[.,'’]| ?[/⁄] ?)\d+)*|\B\.\d+|[¼-¾⅐-⅞])|(\p{L}[\p{L}\p{M}]*(?:\.?[-'’]\p{L}+)*(?:\(-?(?:e?[nrs]|e|se|nen)\)|\/-?(?:e?[nrs]|e)(?!\p{L}))?\.?)|\S/giu;
 
 const TRANSLITERATIONS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss' };
 
@@ -26,9 +26,11 @@ export function toLookupKey(word: string): string {
     .replace(/[äöüß.]/g, (character) => TRANSLITERATIONS[character] ?? '');
 }
 
-/** Turns "Ei(er)" into "Eier" or "Ei". */
+/** Turns "Ei(er)" into "Eier" or "Ei", and "Lorbeerblatt/-blätter" into one of its two forms. */
 export function resolveInflectionMarkers(text: string, isPlural: boolean): string {
-  return text.replace(INFLECTION_MARKER, isPlural ? '$1$2' : '');
+  return text
+    .replace(INFLECTION_MARKER, isPlural ? '$1$2' : '')
+    .replace(/blatt\/-?blätter/, isPlural ? 'blätter' : 'blatt');
 }
 
 /** Returns the offset after the bracket that closes the one at `startOffset`, or the end of `text` if none does. */

@@ -9,12 +9,17 @@ interface Descriptor {
   endIndex: number;
 }
 
+/** Returns whether a German participle stands as a noun: "Gehacktes vom Rind", but not "Gehacktes Basilikum". */
+function isNominalized(tokens: Tokens, index: number): boolean {
+  return /^Ge.*es$/.test(tokens[index]?.text ?? '') && !/^[A-ZÄÖÜ]/.test(tokens[index + 1]?.text ?? '');
+}
+
 /** Reads the consecutive descriptors from `startIndex`: "peeled and finely chopped fresh". */
 export function readDescriptors(tokens: Tokens, startIndex: number): Descriptor[] {
   const descriptors: Descriptor[] = [];
   let index = startIndex;
   let match = DESCRIPTORS.matchPhrase(tokens, index);
-  while (match) {
+  while (match && !isNominalized(tokens, index)) {
     const nextMatch = DESCRIPTORS.matchPhrase(tokens, match.endIndex);
     const isAdverb = nextMatch?.value === 'preparation' && UNINFLECTED_ADVERBS.matchPhrase(tokens, index) !== null;
     descriptors.push({ kind: isAdverb ? 'adverb' : match.value, startIndex: index, endIndex: match.endIndex });

@@ -1,10 +1,11 @@
 import { isKnownFood, startsFoodName } from '../parser/known-foods';
-import { NO_AMOUNT, type LineState } from '../parser/line-state';
+import { movePrefixToNotes, NO_AMOUNT, type LineState } from '../parser/line-state';
 import { readAmount } from '../parser/read-amount';
 import { readUnit, skipUnitModifiers, type AmountMatch } from '../parser/read-measure';
 import { readQuantity } from '../parser/read-quantity';
-import { joinTokens, readWords, type Tokens } from '../parser/tokens';
+import { readWords, type Tokens } from '../parser/tokens';
 import { NAME_CONNECTORS, NAMES_WITH_NUMBERS } from '../vocabulary/amount-words';
+import { ALTERNATIVE_SEPARATORS } from '../vocabulary/description-words';
 import { CONTAINER_UNITS, EXACT_UNITS, PIECE_WORDS, SPOON_AND_CUP_UNITS } from '../vocabulary/unit-words';
 
 const MIN_ATTACHED_NAME_LENGTH = 4;
@@ -63,5 +64,13 @@ export function extractPieceWord(line: LineState): LineState {
   const nameIndex = NAME_CONNECTORS.skipPhrase(tokens, endIndex);
   if (endIndex === wordIndex || tokens[nameIndex]?.kind !== 'word') return line;
   if (nameIndex === endIndex && (line.amount === null || startsFoodName(tokens, wordIndex))) return line;
-  return { ...line, tokens: tokens.slice(nameIndex), notes: [...line.notes, joinTokens(tokens, 0, endIndex)] };
+  return movePrefixToNotes(line, endIndex, nameIndex);
+}
+
+/** What remains of the amount in "1 large or 2 small onions" */
+export function extractAlternativeCount(line: LineState): LineState {
+  const { tokens } = line;
+  const separator = line.amount && ALTERNATIVE_SEPARATORS.matchPhrase(tokens, skipUnitModifiers(tokens, 0));
+  const count = separator && readQuantity(tokens, separator.endIndex);
+  return count ? movePrefixToNotes(line, skipUnitModifiers(tokens, count.endIndex)) : line;
 }

@@ -7,9 +7,16 @@ import {
   DISTRIBUTIVE_NOTE,
   NAME_CONNECTORS,
   NAMES_WITH_NUMBERS,
+  PART_PREPOSITIONS,
   VAGUE_QUANTITIES,
 } from '../vocabulary/amount-words';
-import { ALTERNATIVE_SEPARATORS, LIST_SEPARATORS, NOTE_OPENERS, PREPOSITIONS } from '../vocabulary/description-words';
+import {
+  ALTERNATIVE_SEPARATORS,
+  LIST_SEPARATORS,
+  NOTE_OPENERS,
+  PREPOSITIONS,
+  SEASONINGS,
+} from '../vocabulary/description-words';
 import { VAGUE_UNITS } from '../vocabulary/unit-words';
 import { readDescriptors, skipDescriptors } from './descriptors';
 
@@ -38,10 +45,11 @@ function startsListedFood(tokens: Tokens, startIndex: number): boolean {
   return nounIndex < endIndex && isKnownFood(joinTokens(candidate, nounIndex, endIndex));
 }
 
-/** An amount applies to one food, so only a line without one, or with "je" or "each", is read as a list. */
+/** After an amount a comma usually starts a note ("200 g Käse, Gouda"), except among seasonings or after "je". */
 function canListFoods({ tokens, amount, notes }: LineState): boolean {
-  if (amount && !VAGUE_UNITS.has(amount.unit) && !notes.some((note) => DISTRIBUTIVE_NOTE.test(note))) return false;
-  return !tokens.some(({ key }) => key === 'or' || key === 'oder');
+  if (tokens.some(({ key }) => key === 'or' || key === 'oder')) return false;
+  if (amount === null || VAGUE_UNITS.has(amount.unit) || SEASONINGS.matchPhrase(tokens, 0)) return true;
+  return notes.some((note) => DISTRIBUTIVE_NOTE.test(note));
 }
 
 /** Returns the index after the exact or vague amount at `startIndex`, or `startIndex` if there is none. */
@@ -57,9 +65,12 @@ function startsFurtherFood(tokens: Tokens, index: number, isList: boolean): bool
   return (isList || nameIndex > separator.endIndex) && startsListedFood(tokens, nameIndex);
 }
 
-/** "or 2 tsp dried", "und etwas mehr" */
+/** "or 2 tsp dried", "und etwas mehr", "von 1 Zitrone" */
 function startsFurtherAmount(tokens: Tokens, index: number): boolean {
-  const conjunction = ADDITION_SIGNS.matchPhrase(tokens, index) ?? ALTERNATIVE_SEPARATORS.matchPhrase(tokens, index);
+  const conjunction =
+    ADDITION_SIGNS.matchPhrase(tokens, index) ??
+    ALTERNATIVE_SEPARATORS.matchPhrase(tokens, index) ??
+    PART_PREPOSITIONS.matchPhrase(tokens, index);
   if (!conjunction || NAMES_WITH_NUMBERS.matchPhrase(tokens, index - 1)) return false;
   return skipAmount(tokens, conjunction.endIndex) > conjunction.endIndex;
 }
@@ -83,17 +94,18 @@ function findNoteStart(line: LineState): number {
 
 /** Moves brackets, and everything from the first separator or phrase such as "zum Braten", to the notes. */
 export function extractNotes(line: LineState): LineState {
+  const { tokens } = line;
   const noteIndex = findNoteStart(line);
-  const nameTokens = line.tokens.slice(0, noteIndex);
-  const bracketNotes = nameTokens.filter(({ kind }) => kind === 'bracketed').map(getBracketContent);
-  const trailingNote = joinTokens(line.tokens, isSeparator(line.tokens, noteIndex) ? noteIndex + 1 : noteIndex);
-  const lastToken = line.tokens.at(-1);
-  const isOneBracket = lastToken?.kind === 'bracketed' && lastToken.text === trailingNote;
-  return {
-    ...line,
-    tokens: nameTokens.filter(({ kind }) => kind !== 'bracketed'),
-    notes: [...line.notes, ...bracketNotes, isOneBracket ? getBracketContent(lastToken) : trailingNote],
-  };
+  const nameTokens = tokens.slice(0, noteIndex);
+  const noteTokens = tokens.slice(isSeparator(tokens, noteIndex) ? noteIndex + 1 : noteIndex);
+  const finalBrackets = noteTokens.at(-1)?.kind === 'bracketed' ? noteTokens.splice(-1) : [];
+  const notes = [
+    ...line.notes,
+    ...nameTokens.filter(({ kind }) => kind === 'bracketed').map(getBracketContent),
+    joinTokens(noteTokens),
+    ...finalBrackets.map(getBracketContent),
+  ];
+  return { ...line, tokens: nameTokens.filter(({ kind }) => kind !== 'bracketed'), notes };
 }
 
 /** Moves a preparation that follows the name without a comma to the notes: "Petersilie fein gehackt". */

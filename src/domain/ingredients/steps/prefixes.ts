@@ -1,7 +1,7 @@
-import { isKnownFood } from '../parser/known-foods';
-import type { LineState } from '../parser/line-state';
+import { skipLabel } from '../parser/label';
+import { movePrefixToNotes, type LineState } from '../parser/line-state';
 import { readMeasure, readUnit, skipUnitModifiers } from '../parser/read-measure';
-import { getBracketContent, joinTokens, readWords, type Tokens } from '../parser/tokens';
+import { getBracketContent, type Tokens } from '../parser/tokens';
 import {
   FOOD_PARTS,
   NAME_CONNECTORS,
@@ -9,19 +9,7 @@ import {
   QUALIFIERS,
   VAGUE_QUANTITIES,
 } from '../vocabulary/amount-words';
-import { HEADING_OPENERS, SECTION_WORDS } from '../vocabulary/heading-words';
 import { skipDescriptors } from './descriptors';
-
-/** Moves the tokens before `noteEndIndex` to the notes and continues at `restIndex`, unless nothing would remain. */
-function movePrefixToNotes(line: LineState, noteEndIndex: number, restIndex = noteEndIndex): LineState {
-  const { tokens, notes } = line;
-  if (restIndex === 0 || restIndex >= tokens.length) return line;
-  return { ...line, tokens: tokens.slice(restIndex), notes: [...notes, joinTokens(tokens, 0, noteEndIndex)] };
-}
-
-function startsIngredient(tokens: Tokens, startIndex: number): boolean {
-  return isKnownFood(readWords(tokens, readMeasure(tokens, startIndex)?.endIndex ?? startIndex));
-}
 
 /** "Für die Form: Butter", "Sauce: 2 EL Senf", "(optional) 1 egg", but not "Mehl: 200 g" */
 export function extractLabel(line: LineState): LineState {
@@ -29,14 +17,7 @@ export function extractLabel(line: LineState): LineState {
   if (tokens[0]?.kind === 'bracketed') {
     return { ...line, tokens: tokens.slice(1), notes: [...line.notes, getBracketContent(tokens[0])] };
   }
-
-  const colonIndex = tokens.findIndex(({ key }) => key === ':');
-  if (colonIndex < 0 || readMeasure(tokens, 0)) return line;
-  const isLabel =
-    HEADING_OPENERS.matchPhrase(tokens, 0) !== null ||
-    SECTION_WORDS.skipPhrase(tokens, 0) === colonIndex ||
-    (tokens.slice(0, colonIndex).every(({ kind }) => kind === 'word') && startsIngredient(tokens, colonIndex + 1));
-  return isLabel ? movePrefixToNotes(line, colonIndex, colonIndex + 1) : line;
+  return movePrefixToNotes(line, skipLabel(tokens));
 }
 
 /** "ca. 200 g", "evtl. etwas", "scant 1 cup", "a generous ½ cup" */

@@ -65,7 +65,7 @@ export const PART_PREPOSITIONS = createPhraseSet('of | from | von | v | aus');
 /** Beginnings of names that look like a quantity. */
 export const NAMES_WITH_NUMBERS = createPhraseSet(`
   half and half | half & half | five spice | 5 spice | seven spice | 7 up | 1000 island | four cheese | 5 minuten
-  5 gewürze | fünf gewürze | 8 kräuter | 2 in 1 | 3 in 1`);
+  halb und halb | halb / halb | 5 gewürze | fünf gewürze | 8 kräuter | 2 in 1 | 3 in 1`);
 
 /** A note which says that the amount applies to each listed food: "je 1 TL Salz und Pfeffer". */
 export const DISTRIBUTIVE_NOTE = /(?:^|, )(?:je|jeweils|each)(?:,|$)/i;

@@ -73,6 +73,7 @@ export const NOTE_OPENERS = createPhraseSet(`
   zum | zur | für | fürs | nach | je nach | n b | n belieben | z b | zb | ca | etwa | à | á | je | evtl | eventuell | ggf
   alternativ | ersatzweise | vorzugsweise | möglichst | am besten | bei bedarf | falls | wenn | siehe | als | davon
   am stück | aus der | aus dem | a d | o ä | oder mehr | größe | in scheiben | in würfel | in würfeln | in streifen
+  gr s | gr m | gr l | gr xl | size | in stückchen | in röllchen | in röschen | in hälften | in mundgerecht*
   in stücke | in stücken | in ringe | in ringen | in spalten | in flöckchen | in fein* | in dünn* | in klein* | in grob*`);
 
 /** Words that continue a preparation after the name: "carrots cut into batons". */
@@ -84,3 +85,6 @@ export const PREPOSITIONS = createPhraseSet(`
 export const LIST_SEPARATORS = createPhraseSet(', | & | + | and | , and | plus | und | u | sowie');
 
 export const ALTERNATIVE_SEPARATORS = createPhraseSet('/ | or | and / or | oder | und / oder | od | o | bzw');
+
+/** Foods that start a list even after an amount: "1 TL Salz, Pfeffer". */
+export const SEASONINGS = createPhraseSet('salt | salz | pfeffer');

@@ -2,9 +2,6 @@ import { createPhraseSet } from '../parser/phrase-table';
 
 export const HEADING_OPENERS = createPhraseSet('for | to | für | fürs | zum | zur | zutaten für | ingredients for');
 
-/** Titles of the whole list, which name no group. */
-export const LIST_TITLES = createPhraseSet('ingredients | you will need | zutaten | zutatenliste');
-
 /** Words that name a section and never a food. "Sauce", "Dressing" and "Streusel" can be either. */
 export const SECTION_WORDS = createPhraseSet(`
   ingredients | dry ingredients | wet ingredients | optional | topping | toppings | optional toppings | filling

@@ -79,6 +79,17 @@ export const UNIT_WORDS = createPhraseTable<UnitDefinition>([
   [{ unit: null, factor: 12 }, 'dozen | dutzend'],
 ]);
 
+/** In lower case, "t" is a teaspoon and "kl" abbreviates "klein". */
+export const CASE_SENSITIVE_UNITS: ReadonlyMap<string, Unit> = new Map([
+  ['T', 'tbsp'],
+  ['T.', 'tbsp'],
+  ['KL', 'tsp'],
+]);
+
+/** Words after a unit: "1 TL, gestr. Salz". */
+export const TRAILING_UNIT_MODIFIERS = createPhraseSet(`
+  gestr | , gestr | gestrichen | , gestrichen | gehäuft | , gehäuft | heaped | , heaped | heaping | voll | full`);
+
 /** Words between a quantity and its unit: "1 gestr. TL", "2 large cans". */
 export const UNIT_MODIFIERS = createPhraseSet(
   SIZE_PHRASES,
