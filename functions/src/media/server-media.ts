@@ -1,4 +1,4 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import type { DocumentData, Firestore } from 'firebase-admin/firestore';
 
 import { FailureError } from '@core/failure';
 import { MEDIA_CHUNK_BYTES } from '@domain/media/media-path';
@@ -46,22 +46,29 @@ export async function openMedia(firestore: Firestore, path: string): Promise<Byt
   };
 }
 
+/** Returns the documents that store `bytes` at `path`, so that a caller can write them in its own transaction. */
+export function listMediaDocuments(
+  path: string,
+  bytes: Uint8Array,
+  owner: Membership,
+): { path: string; data: DocumentData }[] {
+  const ownership = { household_id: owner.householdId, created_by: owner.userId };
+  const chunks = Array.from({ length: Math.ceil(bytes.length / MEDIA_CHUNK_BYTES) }, (_, chunkIndex) => {
+    const chunk = bytes.subarray(chunkIndex * MEDIA_CHUNK_BYTES, (chunkIndex + 1) * MEDIA_CHUNK_BYTES);
+    return { path: `${path}/chunks/${chunkIndex}`, data: { ...ownership, bytes: chunk } };
+  });
+  return [...chunks, { path, data: { ...ownership, size: bytes.length, chunk_count: chunks.length } }];
+}
+
 export async function putMedia(
   firestore: Firestore,
   path: string,
   bytes: Uint8Array,
   owner: Membership,
 ): Promise<void> {
-  const ownership = { household_id: owner.householdId, created_by: owner.userId };
-  const chunkCount = Math.ceil(bytes.length / MEDIA_CHUNK_BYTES);
-
   // One batch holds up to 10 MiB, which exceeds MAX_IMAGE_BYTES; the server stores nothing but images.
   const batch = firestore.batch();
-  for (let chunkIndex = 0; chunkIndex < chunkCount; chunkIndex++) {
-    const chunk = bytes.subarray(chunkIndex * MEDIA_CHUNK_BYTES, (chunkIndex + 1) * MEDIA_CHUNK_BYTES);
-    batch.set(firestore.doc(`${path}/chunks/${chunkIndex}`), { ...ownership, bytes: Buffer.from(chunk) });
-  }
-  batch.set(firestore.doc(path), { ...ownership, size: bytes.length, chunk_count: chunkCount });
+  for (const document of listMediaDocuments(path, bytes, owner)) batch.set(firestore.doc(document.path), document.data);
   await batch.commit();
 }
 

@@ -1,0 +1,64 @@
+import { cleanText } from '@core/text';
+import { extractWebUrl } from '@domain/capture/source-url';
+import { groupIngredientLines, readHeading } from '@domain/ingredients/headings';
+import type { Nutrition } from '@domain/recipes/recipe';
+import type { RecipeDraft } from '@domain/recipes/recipe-draft';
+import { normalizeTags } from '@domain/recipes/tags';
+
+import { parseMinutes, resolveTimes } from '../../drafts/durations';
+import { convertHtmlToLines } from '../../drafts/html-text';
+import { parseServings } from '../../drafts/servings';
+import { buildSteps } from './build-steps';
+import { removeInlineMarkdown } from './markdown';
+
+/** A recipe's values as an export writes them. Text may hold Markdown, and lists may hold empty strings. */
+interface RawRecipe {
+  title: string;
+  /** One ingredient or heading per item. */
+  ingredients: string[];
+  /** One step or heading per item. */
+  steps: string[];
+  servings: unknown;
+  prepTime?: unknown;
+  cookTime?: unknown;
+  totalTime?: unknown;
+  /** A URL, or free text such as the title of a book, which goes into the notes. */
+  source: string;
+  notes: string[];
+  nutrition?: Nutrition | null;
+  tags: string[];
+}
+
+export function buildSourceAndNotes(
+  recipe: Pick<RawRecipe, 'source' | 'notes'>,
+): Pick<RecipeDraft, 'source_url' | 'notes'> {
+  const source = cleanText(recipe.source);
+  // Without a scheme or "www.", a source such as "Dr.Oetker" would pass for a hostname.
+  const sourceUrl = /https?:\/\/|^www\./i.test(source) ? extractWebUrl(source) : null;
+  const sourceNote = sourceUrl && !source.includes(' ') ? '' : source;
+  const notes = [...recipe.notes, sourceNote].map((note) => convertHtmlToLines(removeInlineMarkdown(note)).join('\n'));
+  return { source_url: sourceUrl, notes: notes.filter(Boolean).join('\n\n') || null };
+}
+
+function cleanIngredientLine(line: string): string {
+  // The emphasis is all that marks "**Filling**" as a heading.
+  const isBoldHeading = line.startsWith('**') && readHeading(line) !== null;
+  return isBoldHeading ? line : removeInlineMarkdown(line);
+}
+
+export function buildDraft(recipe: RawRecipe): RecipeDraft {
+  return {
+    ...buildSourceAndNotes(recipe),
+    title: cleanText(recipe.title),
+    servings: parseServings(recipe.servings),
+    ...resolveTimes({
+      prepMinutes: parseMinutes(recipe.prepTime),
+      cookMinutes: parseMinutes(recipe.cookTime),
+      totalMinutes: parseMinutes(recipe.totalTime),
+    }),
+    ingredients: groupIngredientLines(recipe.ingredients.map(cleanIngredientLine)),
+    steps: buildSteps(recipe.steps),
+    nutrition: recipe.nutrition ?? null,
+    tags: normalizeTags(recipe.tags),
+  };
+}
