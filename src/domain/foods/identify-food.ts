@@ -1,23 +1,21 @@
-import { foldText } from '@core/text';
 import type { Aisle } from '@domain/ingredients/aisle';
-import type { Ingredient } from '@domain/ingredients/ingredient';
 
-import { findFoodByName } from './dictionary';
+import { matchFood } from './match-food';
+
+export { resolveFoodName } from './resolve-food-name';
 
 export const TAP_WATER_KEY = 'tap_water';
 
 export interface FoodIdentity {
+  /** The normalized name: two names with the same key are the same product. */
   key: string;
   aisle: Aisle | null;
+  /** Whether `key` is a key of the dictionary, and so has labels. */
   isKnown: boolean;
 }
 
+/** Identifies the food that `name` denotes, in German or English. An unknown food may still have an aisle. */
 export function identifyFood(name: string): FoodIdentity {
-  const food = findFoodByName(name);
-  if (food) return { key: food.key, aisle: food.aisle, isKnown: true };
-  return { key: `~${foldText(name).replace(/s$/, '')}`, aisle: null, isKnown: false };
-}
-
-export function resolveFoodName({ name }: Pick<Ingredient, 'name' | 'unit' | 'note'>): string {
-  return name;
+  const { key, aisle, food } = matchFood(name);
+  return { key, aisle, isKnown: food !== undefined };
 }

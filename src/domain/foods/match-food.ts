@@ -1,0 +1,119 @@
+import { foldText } from '@core/text';
+import type { Aisle } from '@domain/ingredients/aisle';
+
+import type { Entry, Food } from './dictionary';
+import { findEntry } from './find-entry';
+import { findHead, type Head } from './find-head';
+import { inflectAdjective, splitWords, stripPlural, toTerm } from './normalize-name';
+import { findFoodInForm, findForm, getAisleOfForm, getStatedForm, type Form } from './vocabulary/forms';
+import { isNeutralInAisle, isNeutralWord } from './vocabulary/neutral-words';
+
+/** No dictionary key starts with this character. */
+const UNKNOWN_KEY_PREFIX = '~';
+/** Bounds the searches that are quadratic in the number of words. */
+const MAX_WORD_COUNT = 12;
+const MAX_CACHE_SIZE = 5000;
+
+/** Folding turns "-öl" into "-ol", which also ends "Alkohol", so it is split off while the umlaut is still there. */
+const OIL_SUFFIX = /(?:ö|o\u0308|oe)l\b/gi;
+
+export interface FoodMatch {
+  key: string;
+  aisle: Aisle | null;
+  /** The dictionary's row for the whole name. */
+  food?: Food;
+  /** The dictionary's entry for the main words of the name: "okra" in "frozen okra". */
+  headEntry?: Entry;
+  /** The form that the name states in a word of its own. */
+  statedForm?: Form;
+}
+
+const cache = new Map<string, FoodMatch>();
+
+export function isModifier(word: string): boolean {
+  return isNeutralWord(word) || findForm(word) !== undefined;
+}
+
+/** Like `splitWords`, but a modifier of several words, such as "aus der Dose", is one element. */
+export function splitPhrases(text: string): string[] {
+  const words = splitWords(text);
+  const phrases: string[] = [];
+  for (let start = 0; start < words.length;) {
+    const joinWords = (count: number) => words.slice(start, start + count).join('');
+    const wordCount = [3, 2].find((count) => start + count <= words.length && isModifier(joinWords(count))) ?? 1;
+    phrases.push(joinWords(wordCount));
+    start += wordCount;
+  }
+  return phrases;
+}
+
+/** Lists `words` with ever more modifiers removed from its ends, and last with all of them removed. */
+function listReductions(words: string[]): string[][] {
+  // "Stärke" and "Gehacktes" look like modifiers, so the last word is the main word if no other is.
+  const hasOnlyModifiers = words.every(isModifier);
+  const isMainWord = words.map((word, index) => (hasOnlyModifiers ? index === words.length - 1 : !isModifier(word)));
+  const reductions: string[][] = [];
+  for (let start = 0; start <= isMainWord.indexOf(true); start++) {
+    for (let end = words.length; end > isMainWord.lastIndexOf(true); end--) reductions.push(words.slice(start, end));
+  }
+  reductions.sort((first, second) => second.length - first.length);
+  return [...reductions, words.filter((_, index) => isMainWord[index])];
+}
+
+/** Finds the food that `words` name apart from their form and their neutral words. */
+function findBaseEntry(words: string[]): { entry: Entry; form?: Form } | undefined {
+  if (words.length > MAX_WORD_COUNT) return undefined;
+  for (const keptWords of listReductions(words)) {
+    const entry = findEntry(keptWords);
+    const removedWords = words.filter((word) => !keptWords.includes(word));
+    if (entry && removedWords.every((word) => findForm(word) ?? isNeutralInAisle(word, entry.food.aisle))) {
+      return { entry, form: getStatedForm(removedWords) };
+    }
+  }
+  return undefined;
+}
+
+function matchKnownFood(entry: Entry, form: Form | undefined): FoodMatch {
+  const food = form ? findFoodInForm(entry.food, form) : entry.food;
+  if (food) return { key: food.key, aisle: food.aisle, food, headEntry: entry };
+  const aisle = guessAisle({ aisle: entry.food.aisle }, form);
+  return { key: buildUnknownKey(entry.food.key, form), aisle, headEntry: entry };
+}
+
+function matchUnknownFood(name: string, words: string[], form: Form | undefined): FoodMatch {
+  const isMainWord = (word: string) => !findForm(word) && !isNeutralInAisle(word, null);
+  const mainWords = words.some(isMainWord) ? words.filter(isMainWord) : words;
+  const stem = stripPlural(toTerm(...mainWords.map((word) => inflectAdjective(word, ''))));
+  const head = findHead(splitWords(name.replace(OIL_SUFFIX, ' oil')).slice(0, MAX_WORD_COUNT));
+  const key = buildUnknownKey(stem || foldText(name), form === 'fresh' ? undefined : form);
+  return { key, aisle: guessAisle(head, form), headEntry: head?.entry };
+}
+
+function buildUnknownKey(stem: string, form: Form | undefined): string {
+  return UNKNOWN_KEY_PREFIX + (form ? `${form} ${stem}` : stem);
+}
+
+function guessAisle(head: Head | undefined, form: Form | undefined): Aisle | null {
+  const aisle = head?.aisle ?? null;
+  if (!form) return aisle;
+  return (head?.entry && findFoodInForm(head.entry.food, form)?.aisle) ?? getAisleOfForm(aisle, form);
+}
+
+function computeMatch(name: string): FoodMatch {
+  const words = splitPhrases(name);
+  const statedForm = getStatedForm(words);
+  const base = findBaseEntry(words);
+  const match = base ? matchKnownFood(base.entry, base.form) : matchUnknownFood(name, words, statedForm);
+  return { ...match, statedForm };
+}
+
+/** Reads `name` against the dictionary. Memoized, because every change to a list identifies each of its rows again. */
+export function matchFood(name: string): FoodMatch {
+  let match = cache.get(name);
+  if (!match) {
+    if (cache.size >= MAX_CACHE_SIZE) cache.clear();
+    match = computeMatch(name);
+    cache.set(name, match);
+  }
+  return match;
+}

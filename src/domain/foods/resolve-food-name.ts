@@ -1,0 +1,117 @@
+import type { Locale } from '@domain/account/locale';
+import type { Aisle } from '@domain/ingredients/aisle';
+import type { Ingredient, Unit } from '@domain/ingredients/ingredient';
+
+import { findFoodByKey, getLabel, type Food } from './dictionary';
+import { removePieceWord } from './find-head';
+import { isModifier, matchFood, splitPhrases } from './match-food';
+import { splitWords } from './normalize-name';
+import { findAlternativeReading, type Measure } from './vocabulary/ambiguous-names';
+import { findFoodInForm, findForm, getStatedForm } from './vocabulary/forms';
+import { isNeutralInAisle } from './vocabulary/neutral-words';
+
+/** `quantity` tells "1 pepper" from "pepper". */
+type FoodLine = Pick<Ingredient, 'name' | 'unit' | 'note'> & Partial<Pick<Ingredient, 'quantity'>>;
+
+const MAX_NOTE_PART_COUNT = 6;
+
+const RESTRICTION = /^(?:vegan|vegetarisch|vegetarian|(?:\w+[ -]free|\w+frei)|type? ?\d+)(?:e[rs]?)?$/i;
+const SEASONING_NOTE = /taste|garnish|sprinkl|dust|season|geschmack|belieben|bestreu|würzen|abschmecken/i;
+const CUTTING_NOTE = /chopped|minced|grated|gehackt|gerieben|geschnitten|gewürfelt/i;
+/** "Parsley, washed, dried" is not dried parsley. */
+const WASHED_NOTE = /\bwashed|rinsed|gewaschen/i;
+
+const FRESH_UNITS: (Unit | null)[] = ['sprig', 'bunch', 'handful', 'stalk', 'pot', 'thumb', 'cm', 'inch'];
+const PERISHABLE_AISLES: (Aisle | null)[] = ['produce', 'meat_fish', 'frozen'];
+const CONTAINER_LABELS: Record<'can' | 'jar', Record<Locale, string>> = {
+  can: { de: 'Dose', en: 'canned' },
+  jar: { de: 'Glas', en: 'jarred' },
+};
+
+/** Returns the label of `food` in the language of `name`, or `name` itself if it already denotes `food`. */
+function renameFood(name: string, food: Food | undefined): string {
+  const { key, headEntry } = matchFood(name);
+  return !food || food.key === key ? name : getLabel(food, headEntry?.locale ?? 'en').bulk;
+}
+
+function splitNote(note: string | null): string[] {
+  return (note?.split(/[,;()]/, MAX_NOTE_PART_COUNT) ?? []).map((part) => part.trim()).filter((part) => part !== '');
+}
+
+function getMeasure({ quantity, unit, note }: FoodLine): Measure | null {
+  if (unit !== null) return unit;
+  if (quantity) return 'count';
+  return SEASONING_NOTE.test(note ?? '') ? 'to_taste' : null;
+}
+
+/** Moves a variety from the note into the name: "Zwiebel, rot", "Mehl (Type 550)", but not "tomatoes, chopped". */
+function applyVariety(name: string, notePart: string, unit: Unit | null): string {
+  const { aisle } = matchFood(name);
+  const { food } = matchFood(`${notePart} ${name}`);
+  if (!food) return RESTRICTION.test(notePart) ? `${name} (${notePart})` : name;
+  const isPreparation = splitPhrases(notePart).every((word) => findForm(word) ?? isNeutralInAisle(word, aisle));
+  const isSoldPrepared = unit === 'can' && food.aisle === 'canned';
+  return isPreparation && !isSoldPrepared ? name : renameFood(name, food);
+}
+
+/** "Spinat, TK" is frozen. A part that says more, such as "fresh or frozen", leaves the choice open. */
+function resolveByNote({ name, note }: FoodLine): string | undefined {
+  for (const part of splitNote(note)) {
+    const words = splitPhrases(part);
+    const form = words.every(isModifier) ? getStatedForm(words) : undefined;
+    if (!form || (form === 'dried' && WASHED_NOTE.test(note ?? ''))) continue;
+    const { food } = matchFood(name);
+    const foodInForm = food && findFoodInForm(food, form);
+    return foodInForm ? renameFood(name, foodInForm) : `${name} (${part})`;
+  }
+  return undefined;
+}
+
+/** "1 can tomatoes" is the canned food, but "1 can cola" and "1 jar honey" are what they are anywhere. */
+function resolveByContainer({ name, unit }: FoodLine): string | undefined {
+  if (unit !== 'can' && unit !== 'jar') return undefined;
+  const { food, aisle, headEntry } = matchFood(name);
+  const cannedFood = food && findFoodInForm(food, 'canned');
+  if (cannedFood || !headEntry || !PERISHABLE_AISLES.includes(aisle)) return renameFood(name, cannedFood);
+  return `${name} (${CONTAINER_LABELS[unit][headEntry.locale]})`;
+}
+
+/** "1 sprig oregano" and "2 cm turmeric" are not from the spice rack. */
+function resolveByFreshUnit({ name, unit }: FoodLine): string | undefined {
+  const { food } = matchFood(name);
+  if (food?.aisle !== 'spices' || !FRESH_UNITS.includes(unit)) return undefined;
+  return renameFood(name, findFoodInForm(food, 'fresh'));
+}
+
+/** "1 TL Paprika" is the spice, but "1 tsp ginger, grated" stays the root. */
+function resolveAmbiguousName(line: FoodLine): string | undefined {
+  const measure = getMeasure(line);
+  const reading = findAlternativeReading(splitWords(line.name).join(''));
+  if (measure === null || !reading?.measures.includes(measure)) return undefined;
+  const food = findFoodByKey(reading.key);
+  return food?.aisle === 'spices' && CUTTING_NOTE.test(line.note ?? '') ? undefined : renameFood(line.name, food);
+}
+
+/** "1 cup basil leaves" is basil. Counted pieces keep their name, because "8 lemon wedges" are not 8 lemons. */
+function resolvePieces(line: FoodLine): string {
+  if (matchFood(line.name).food || getMeasure(line) === 'count') return line.name;
+  const words = removePieceWord(splitWords(line.name));
+  return words ? renameFood(line.name, matchFood(words.join(' ')).food) : line.name;
+}
+
+/** Returns a name that identifies the food without the rest of its line. This is `name` unless the line changes it. */
+export function resolveFoodName(ingredient: FoodLine): string {
+  let name = resolvePieces(ingredient);
+  for (const notePart of splitNote(ingredient.note)) name = applyVariety(name, notePart, ingredient.unit);
+  if (matchFood(ingredient.name).statedForm) return name;
+
+  const line = { ...ingredient, name };
+  const isRenamed = name !== ingredient.name;
+  return (
+    resolveByNote(line) ??
+    resolveByContainer(line) ??
+    (isRenamed ? undefined : resolveAmbiguousName(line)) ??
+    resolveByFreshUnit(line) ??
+    name
+  );
+}
