@@ -1,7 +1,7 @@
 import { foldText } from '@core/text';
 import type { Nutrition } from '@domain/recipes/recipe';
 
-import { isJsonObject } from './json-values';
+import { getFirstText, isJsonObject } from './json-values';
 import { NUMBER_SOURCE, parseNumber } from './numbers';
 
 const KILOJOULES_PER_KILOCALORIE = 4.184;
@@ -48,7 +48,7 @@ function discardIfEmpty(nutrition: Nutrition): Nutrition | null {
 }
 
 function foldValue(value: unknown): string {
-  return typeof value === 'string' || typeof value === 'number' ? foldText(String(value)) : '';
+  return foldText(getFirstText(value));
 }
 
 /** Reads a schema.org `NutritionInformation` object. */

@@ -6,7 +6,7 @@ import { classifySectionLabel } from './section-labels';
 
 const MAX_HEADING_LENGTH = 60;
 const STEP_MARKER =
-  /^(?:(?:step|schritt) ?\d{1,2}(?: ?(?:of|von|\/) ?\d{1,2})?\b ?[.:)–-]?|\d{1,2}\.? schritt\b:?|\d{1,2}(?:\.\)?|\)|:?$)(?!\d)|[•*–-] ) ?/i;
+  /^(?:(?:step|schritt) ?\d{1,2}(?: ?(?:of|von|\/) ?\d{1,2})?\b ?[.:)–-]?|\d{1,2}\.? schritt\b:?|\d{1,2}(?:\.\)?|\)|:?$| [–-] )(?!\d)|[•*–-] ) ?/i;
 const INLINE_STEP_NUMBER = /(?<=[.!?)]) ?(?<!\d\.)(?=\d{1,2}[.)] ?\p{Lu})/u;
 /** What remains of a paragraph break when a site removes the tags from its steps: "…until soft.Add the rice". */
 const MISSING_PARAGRAPH_BREAK = /(?<=\p{Ll}{3}[.!]),?(?=\p{Lu}\p{Ll})/u;
@@ -16,6 +16,10 @@ function splitMethod(lines: string[]): string[] {
   const [firstLine = ''] = lines;
   if (lines.length > 1) return lines;
   return firstLine.split(STEP_MARKER.test(firstLine) ? INLINE_STEP_NUMBER : MISSING_PARAGRAPH_BREAK);
+}
+
+function hasWords(text: string): boolean {
+  return /[\p{L}\p{N}]/u.test(text);
 }
 
 function getLetters(text: string): string {
@@ -47,23 +51,23 @@ function listEntries(value: unknown, isWholeMethod: boolean, depth: number): str
   });
 }
 
-/** Marks `text` so that `parseSteps` reads it as the heading of the next step. */
+/** Marks `text` so that `assembleSteps` reads it as the heading of the next step. */
 export function formatStepHeading(text: string): string {
   return `${text.replace(/ ?[.:]$/, '')}:`;
 }
 
 /**
- * Converts text, HTML, a list of either, or schema.org steps and sections to steps without their numbering. A recipe
- * has no step headings, so a heading becomes the start of its first step: "For the sauce: Melt the butter."
+ * Converts plain-text entries to steps without numbering and section labels. A recipe has no step headings, so a
+ * heading becomes the start of its first step: "For the sauce: Melt the butter."
  */
-export function parseSteps(value: unknown): string[] {
-  const entries = listEntries(value, true, 0)
-    .map((entry) => entry.replace(STEP_MARKER, ''))
-    .filter((entry) => /[\p{L}\p{N}]/u.test(entry) && classifySectionLabel(entry) !== 'steps');
+export function assembleSteps(entries: string[]): string[] {
+  const contentEntries = entries.filter((entry) => hasWords(entry) && classifySectionLabel(entry) !== 'steps');
+  const unnumberedEntries = contentEntries.map((entry) => entry.replace(STEP_MARKER, '').trim()).filter(hasWords);
+  if (unnumberedEntries.length === 0) return contentEntries;
 
   const steps: string[] = [];
   let pendingHeadings = '';
-  for (const entry of entries) {
+  for (const entry of unnumberedEntries) {
     if (entry.endsWith(':') && entry.length <= MAX_HEADING_LENGTH) {
       pendingHeadings += `${entry} `;
     } else {
@@ -72,4 +76,9 @@ export function parseSteps(value: unknown): string[] {
     }
   }
   return pendingHeadings ? [...steps, pendingHeadings.trim()] : steps;
+}
+
+/** Converts text, HTML, a list of either, or schema.org steps and sections to steps. */
+export function parseSteps(value: unknown): string[] {
+  return assembleSteps(listEntries(value, true, 0));
 }

@@ -1,4 +1,4 @@
-import { parseSteps } from '../steps';
+import { assembleSteps, parseSteps } from '../steps';
 
 const FIRST_STEP = 'Chop the onion.';
 const SECOND_STEP = 'Fry it gently.';
@@ -38,5 +38,15 @@ describe('parseSteps', () => {
 
   it.each(['1.5 litres of water go in first.', '2 Eier verquirlen.'])('keeps the leading quantity of %j', (step) => {
     expect(parseSteps(step)).toEqual([step]);
+  });
+});
+
+describe('assembleSteps', () => {
+  it('keeps the line breaks of an entry', () => {
+    expect(assembleSteps([`1. ${FIRST_STEP}\n${SECOND_STEP}`])).toEqual([`${FIRST_STEP}\n${SECOND_STEP}`]);
+  });
+
+  it('keeps the entries if all of them are bare step numbers', () => {
+    expect(assembleSteps(['Step 1', 'Step 2'])).toEqual(['Step 1', 'Step 2']);
   });
 });

@@ -6,7 +6,7 @@ import { findSchemaRecipes } from '../../drafts/schema-recipe';
 const MAX_REPAIRED_LENGTH = 100_000;
 
 /** Scanning for the scripts is many times faster than parsing the page. Some servers escape the "+" of the type. */
-const JSON_LD_SCRIPT = /application\/ld(?:\+|&#x2b;|&#43;)json[^<>]{0,500}>([^]*?)(?:<\/script|$)/gi;
+const JSON_LD_SCRIPT = /<script[^<>]{0,500}application\/ld(?:\+|&#x2b;|&#43;)json[^<>]{0,500}>([^]*?)(?:<\/script|$)/gi;
 
 function parseJson(text: string, transform = (json: string) => json): unknown {
   try {

@@ -45,6 +45,8 @@ function getPropertyName({ attribs }: Element): string | undefined {
 
 function readPropertyValue(element: Element, propertyName: string): string | undefined {
   const { attribs } = element;
+  // The document's title includes the site's name.
+  if (element.name === 'title') return undefined;
   if (propertyName === 'image') return attribs.content ?? attribs['data-src'] ?? attribs.src ?? attribs.href;
   return (
     attribs.content ||

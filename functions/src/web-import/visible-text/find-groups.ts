@@ -36,7 +36,7 @@ function* listExcerpts(html: string, keywords: string[]): Generator<string> {
 /** Returns the group of each keyword's row, or null unless the keywords are in consecutive rows from `startIndex` on. */
 function matchGroups(rows: PageRow[], startIndex: number, keywords: string[]): (string | null)[] | null {
   const groups: (string | null)[] = [];
-  let group = readGroupHeading(rows[startIndex - 1], { isFirstGroup: true });
+  let group = readGroupHeading(rows[startIndex - 1]);
   let rowIndex = startIndex;
   for (const keyword of keywords) {
     const nearbyRows = rows.slice(rowIndex, rowIndex + (groups.length === 0 ? 1 : MAX_GAP_ROW_COUNT + 1));
@@ -44,7 +44,7 @@ function matchGroups(rows: PageRow[], startIndex: number, keywords: string[]): (
       (row) => row.headingLevel === null && !row.text.endsWith(':') && row.text.includes(keyword),
     );
     if (offset < 0) return null;
-    for (const row of nearbyRows.slice(0, offset)) group = readGroupHeading(row, { isFirstGroup: false }) ?? group;
+    for (const row of nearbyRows.slice(0, offset)) group = readGroupHeading(row) ?? group;
     groups.push(group);
     rowIndex += offset + 1;
   }

@@ -11,24 +11,28 @@ const MAX_HEADING_LENGTH = 60;
 const MAX_GAP_ROW_COUNT = 2;
 /** The number of rows, such as unit and servings controls, that may separate the label from its list. */
 const MAX_LABEL_DISTANCE = 12;
+const COPY_COUNTS = [4, 3, 2];
+const MIN_REPEATED_FRACTION = 0.8;
 const INGREDIENTS_CLASS = /ingredient|zutat/i;
-/** Lines that start with a number which is no amount: steps, times, servings, ratings and nutrients. */
+const LIST_CONTROL = /serves|servings|portion|person|yield|makes|metric|units|scale|cook mode/i;
+const NUTRIENT =
+  /^[^\p{L}]*(?:m?g )?(?:total |saturated )?(?:kcal|calories|energy|energie|protein|fat|fett|carbs|carbohydrates?|eiwei(?:ß|ss)|kohlenhydrate)[^\p{L}]*(?:m?g|kcal|kj)?[^\p{L}]*$/iu;
+/** Lines that start with a number which is no amount: steps, times, servings, ratings and energy. */
 const OTHER_NUMBER =
-  /^\d+[.)] |^[^\p{L}]+(?:$|(?:min|mins|minutes?|minuten|h|hrs?|hours?|std|stunden?|servings?|portionen|personen|stars?|sterne|k?cal|calories|kj|(?:m?g )?(?:protein|fat|carbs|carbohydrates|fett|eiweiß|kohlenhydrate))(?!\p{L}))/iu;
-
-export interface IngredientSection {
-  ingredients: DraftIngredient[];
-  startIndex: number;
-  /** The index after the last row. */
-  endIndex: number;
-}
+  /^\d+[.)] |^[^\p{L}]+(?:$|(?:min|mins|minutes?|minuten|h|hrs?|hours?|std|stunden?|servings?|portionen|personen|stars?|sterne|k?cal|calories|kj)(?!\p{L}))/iu;
 
 /** Nearby rows with one signature. */
 interface RowCluster {
   rows: PageRow[];
   startIndex: number;
+  /** The index after the last row. */
   endIndex: number;
+  /** Set if a label or a class name says that these are ingredients. */
   isLabelled: boolean;
+}
+
+interface IngredientSection extends RowCluster {
+  ingredients: DraftIngredient[];
 }
 
 function hasAmount({ text }: PageRow): boolean {
@@ -36,10 +40,9 @@ function hasAmount({ text }: PageRow): boolean {
 }
 
 /** Returns the text of `row` without its colon if it can be the heading of an ingredient group. */
-export function readGroupHeading(row: PageRow | undefined, { isFirstGroup }: { isFirstGroup: boolean }): string | null {
-  if (!row || row.text.length > MAX_HEADING_LENGTH || startsWithNumber(row.text) || row.label) return null;
-  if (/serv(?:es|ings)|portion|person|yield|makes|metric|units|scale|cook mode/i.test(row.text)) return null;
-  if (isFirstGroup && (row.headingLevel ?? 3) <= 2) return null;
+export function readGroupHeading(row: PageRow | undefined): string | null {
+  if (!row || row.text.length > MAX_HEADING_LENGTH || row.headingLevel === 1) return null;
+  if ((row.label && !isGroupLabel(row)) || startsWithNumber(row.text) || LIST_CONTROL.test(row.text)) return null;
   const isMarked =
     row.headingLevel !== null ||
     row.isBold ||
@@ -48,8 +51,13 @@ export function readGroupHeading(row: PageRow | undefined, { isFirstGroup }: { i
   return isMarked ? row.text.replace(/ ?:$/, '') : null;
 }
 
+/** "Zutaten für den Belag" continues the list before it. Any other label starts a new section. */
+function isGroupLabel({ label, text }: PageRow): boolean {
+  return label === 'ingredients' && / (?:for|für) \D/i.test(text);
+}
+
 function endsLists(row: PageRow, previousRow: PageRow | undefined): boolean {
-  if (row.label) return true;
+  if (row.label) return !isGroupLabel(row);
   if (row.isItem && row.element?.parent === previousRow?.element?.parent) return false;
   return row.text.length > MAX_LINE_LENGTH || (isSentence(row.text) && !hasAmount(row));
 }
@@ -59,11 +67,10 @@ function listClusters(rows: PageRow[]): RowCluster[] {
   const openClusters = new Map<string, RowCluster>();
   let labelIndex = -Infinity;
 
-  rows.forEach((row, index) => {
+  for (const [index, row] of rows.entries()) {
+    if (row.label) labelIndex = row.label === 'ingredients' ? index : -Infinity;
     const cluster = openClusters.get(row.signature);
-    if (row.label === 'ingredients') {
-      labelIndex = index;
-    } else if (endsLists(row, cluster?.rows.at(-1))) {
+    if (endsLists(row, cluster?.rows.at(-1))) {
       openClusters.clear();
     } else if (cluster && index - cluster.endIndex <= MAX_GAP_ROW_COUNT) {
       cluster.rows.push(row);
@@ -74,36 +81,49 @@ function listClusters(rows: PageRow[]): RowCluster[] {
       clusters.push(newCluster);
       openClusters.set(row.signature, newCluster);
     }
-  });
+  }
   return clusters;
+}
+
+/** Menus, tips and nutrition tables also name foods and units. */
+function isIngredientRow(row: PageRow): boolean {
+  const isCandidate = hasAmount(row) || !(row.isLink || isSentence(row.text) || OTHER_NUMBER.test(row.text));
+  return isCandidate && isIngredientLine(row.text);
 }
 
 /** Returns 0 unless the cluster is an ingredient list. Without a label, more of its rows must show that it is. */
 function scoreCluster({ rows, isLabelled }: RowCluster): number {
   const amountCount = rows.filter(hasAmount).length;
   if (!isLabelled && (amountCount < 3 || amountCount < rows.length / 3)) return 0;
+  if (rows.filter(({ text }) => NUTRIENT.test(text)).length >= 2) return 0;
 
-  const foodCount = rows.filter((row) => (hasAmount(row) || !row.isLink) && isIngredientLine(row.text)).length;
-  if (foodCount < 2 || foodCount < rows.length / (isLabelled ? 4 : 3)) return 0;
-  return (amountCount + foodCount / 4) * (isLabelled ? 2 : 1);
+  const ingredientCount = rows.filter(isIngredientRow).length;
+  if (ingredientCount < 2 || ingredientCount < rows.length / (isLabelled ? 4 : 2)) return 0;
+  return (amountCount + ingredientCount / 4) * (isLabelled ? 2 : 1);
 }
 
-/** Pages repeat the list for another unit system or screen size. Keeping both copies would double every amount. */
-function removeRepetition(ingredients: DraftIngredient[]): DraftIngredient[] {
-  const halfCount = ingredients.length / 2;
+/** Pages repeat the list for other units, servings or screen sizes. Keeping the copies would multiply every amount. */
+function removeRepetitions(ingredients: DraftIngredient[]): DraftIngredient[] {
   const lastWords = ingredients.map(({ text }) => foldText(text).split(' ').at(-1));
-  const repeatedCount = lastWords.filter((word, index) => word === lastWords[index + halfCount]).length;
-  return halfCount >= 3 && repeatedCount >= halfCount * 0.8 ? ingredients.slice(0, halfCount) : ingredients;
+  const listLength = COPY_COUNTS.map((copyCount) => ingredients.length / copyCount).find((length) => {
+    const repeatedCount = lastWords.filter((word, index) => word === lastWords[index + length]).length;
+    return length >= 3 && repeatedCount >= (ingredients.length - length) * MIN_REPEATED_FRACTION;
+  });
+  return ingredients.slice(0, listLength);
 }
 
 function readCluster(rows: PageRow[], cluster: RowCluster): DraftIngredient[] {
   const memberRows = new Set(cluster.rows);
-  const lines = rows.slice(Math.max(cluster.startIndex - 1, 0), cluster.endIndex).flatMap((row, index) => {
-    const heading = readGroupHeading(row, { isFirstGroup: index === 0 });
+  const lines = rows.slice(cluster.startIndex, cluster.endIndex).flatMap((row) => {
+    const heading = readGroupHeading(row);
     if (!memberRows.has(row)) return heading ? `${heading}:` : [];
     return heading && !(row.isItem && isIngredientLine(row.text)) ? `${heading}:` : row.text;
   });
-  return removeRepetition(groupIngredientLines(lines));
+  const ingredients = removeRepetitions(groupIngredientLines(lines));
+
+  // A heading above the list is a group only if other groups follow.
+  const firstGroup = ingredients.some(({ group }) => group) ? readGroupHeading(rows[cluster.startIndex - 1]) : null;
+  return ingredients.map((ingredient) => ({ ...ingredient, group: ingredient.group ?? firstGroup }));
 }
 
 /** Finds the list that is most likely the ingredients. Of equal lists it takes the last: blogs end with the recipe. */
@@ -113,6 +133,5 @@ export function findIngredients(rows: PageRow[]): IngredientSection | null {
     .filter(({ score }) => score > 0)
     .sort((first, second) => first.score - second.score)
     .at(-1);
-  if (!cluster) return null;
-  return { ingredients: readCluster(rows, cluster), startIndex: cluster.startIndex, endIndex: cluster.endIndex };
+  return cluster ? { ...cluster, ingredients: readCluster(rows, cluster) } : null;
 }

@@ -1,10 +1,12 @@
-import { formatStepHeading, parseSteps } from '../../drafts/steps';
-import { hasClassHint, isSentence, listAncestors, type PageRow } from './page-rows';
+import { assembleSteps, formatStepHeading } from '../../drafts/steps';
+import { hasClassHint, isSentence, listAncestors, listCommonAncestors, type PageRow } from './page-rows';
 
 const STEPS_CLASS = /instruction|direction|step|method|preparation|zubereitung/i;
 const NUMBERED_STEP = /^(?:(?:step|schritt) ?\d|\d{1,2}[.)] )/i;
-/** The number of rows after the ingredients within which steps without a label must start. */
-const MAX_UNLABELLED_DISTANCE = 30;
+/** The number of rows, such as controls or equipment, that may precede the first step. */
+const MAX_FIRST_STEP_DISTANCE = 30;
+/** The heading level assumed for a section that no heading opens. */
+const DEFAULT_SECTION_LEVEL = 3;
 
 function takeWhile(rows: PageRow[], predicate: (row: PageRow) => boolean): PageRow[] {
   const endIndex = rows.findIndex((row) => !predicate(row));
@@ -25,44 +27,43 @@ function findSampleStep(rows: PageRow[]): PageRow | undefined {
   );
 }
 
-/** Reads the steps that follow `openingRow`, which is their label or the last ingredient. */
-function readSteps(openingRow: PageRow, followingRows: PageRow[]): string[] {
-  const firstTextIndex = followingRows.findIndex(isStepText);
+/** Returns the rows of the section after `openingRow`. It ends at another label or with the element around it. */
+function listSectionRows(openingRow: PageRow, followingRows: PageRow[]): PageRow[] {
+  const firstTextIndex = followingRows.slice(0, MAX_FIRST_STEP_DISTANCE).findIndex(isStepText);
   const firstTextRow = followingRows[firstTextIndex];
-  if (!firstTextRow || firstTextIndex > MAX_UNLABELLED_DISTANCE) return [];
+  if (!firstTextRow) return [];
 
-  const openingAncestors = new Set(listAncestors(openingRow.element));
-  const container = listAncestors(firstTextRow.element).find(
-    (element) => element.name !== 'p' && openingAncestors.has(element),
-  );
+  const container = listCommonAncestors(openingRow.element, firstTextRow.element).find(({ name }) => name !== 'p');
   const startIndex = followingRows.slice(0, firstTextIndex).findLastIndex(({ label }) => label) + 1;
-  const sectionLevel = openingRow.headingLevel ?? 3;
-  const sectionRows = takeWhile(
+  return takeWhile(
     followingRows.slice(startIndex),
     (row) => (row.label ?? 'steps') === 'steps' && (!container || listAncestors(row.element).includes(container)),
   );
+}
 
-  const sampleStep = findSampleStep(sectionRows);
+function startsOtherTopic(row: PageRow, sectionLevel: number): boolean {
+  if (row.headingLevel === null || row.headingLevel > sectionLevel) return false;
+  return !NUMBERED_STEP.test(row.text) && !hasClassHint(row, STEPS_CLASS);
+}
+
+/** Reads the steps that follow `openingRow`, which is their label or the last ingredient. */
+function readSteps(openingRow: PageRow, followingRows: PageRow[]): string[] {
+  const sectionRows = listSectionRows(openingRow, followingRows);
+  const stepSignature = findSampleStep(sectionRows)?.signature;
   const lines: string[] = [];
-  let heading: PageRow | null = null;
+  let pendingHeading: string | null = null;
+
   for (const row of sectionRows) {
+    if (lines.length > 0 && startsOtherTopic(row, openingRow.headingLevel ?? DEFAULT_SECTION_LEVEL)) break;
     if (row.headingLevel !== null || (row.isBold && !isSentence(row.text))) {
-      if (
-        lines.length > 0 &&
-        row.headingLevel !== null &&
-        row.headingLevel <= sectionLevel &&
-        !NUMBERED_STEP.test(row.text) &&
-        !hasClassHint(row, STEPS_CLASS)
-      )
-        break;
-      heading = row;
-    } else if (row.signature === sampleStep?.signature && !row.isLink) {
-      if (heading) lines.push(formatStepHeading(heading.text));
+      pendingHeading = formatStepHeading(row.text);
+    } else if (row.signature === stepSignature && !row.isLink) {
+      if (pendingHeading) lines.push(pendingHeading);
       lines.push(row.text);
-      heading = null;
+      pendingHeading = null;
     }
   }
-  return parseSteps(lines);
+  return assembleSteps(lines);
 }
 
 /** Finds the steps under a label, preferably one after the ingredients, or else in the text after the ingredients. */

@@ -19,7 +19,7 @@ function getOpenGraphValue(document: Document, property: string): string | undef
     .content;
 }
 
-/** The title is the last main heading above the ingredients, or else a heading that the document's title repeats. */
+/** Selects among the headings above the ingredients. Sites also use `<h1>` for their own name and for teasers. */
 function findTitle(document: Document, precedingRows: PageRow[]): string {
   const titleElement = DomUtils.findOne(({ name }) => name === 'title', document.children);
   const documentTitle = cleanText(getOpenGraphValue(document, 'og:title') ?? DomUtils.textContent(titleElement ?? []));
@@ -27,23 +27,27 @@ function findTitle(document: Document, precedingRows: PageRow[]): string {
   const foldedTitle = foldText(documentTitle);
 
   const headings = precedingRows.filter(({ headingLevel, label }) => headingLevel !== null && label !== 'ingredients');
-  const heading =
-    headings.findLast(({ headingLevel, isLink }) => headingLevel === 1 && !isLink) ??
-    headings.findLast(({ text }) => text.length > pageName.length / 2 && foldedTitle.includes(foldText(text)));
-  return heading?.text ?? pageName;
+  const titleHeadings = headings.filter(
+    ({ text }) => text.length > pageName.length / 2 && foldedTitle.includes(foldText(text)),
+  );
+  const isMainHeading = ({ headingLevel, isLink }: PageRow) => headingLevel === 1 && !isLink;
+  const heading = titleHeadings.findLast(isMainHeading) ?? headings.findLast(isMainHeading) ?? titleHeadings.at(-1);
+  return heading?.text ?? (pageName || (headings.at(-1)?.text ?? ''));
 }
 
 /** Reads a page from its headings and lists alone. The draft has no ingredients if the page shows no recipe. */
 export function readVisibleRecipe(document: Document): ExtractedRecipe {
   const rows = listPageRows(document);
-  const { ingredients = [], startIndex = rows.length, endIndex = 0 } = findIngredients(rows) ?? {};
+  const { ingredients = [], startIndex = rows.length, endIndex = 0, isLabelled } = findIngredients(rows) ?? {};
+  const steps = findSteps(rows, endIndex);
   return {
     draft: {
       ...EMPTY_DRAFT,
       ...findFacts(rows.slice(Math.max(startIndex - FACT_DISTANCE, 0), endIndex + FACT_DISTANCE)),
       title: findTitle(document, rows.slice(0, startIndex)),
-      ingredients,
-      steps: findSteps(rows, endIndex),
+      // A list of foods with neither a label nor steps may be a shop's or a menu.
+      ingredients: isLabelled || steps.length > 0 ? ingredients : [],
+      steps,
     },
     imageUrl: getOpenGraphValue(document, 'og:image') || null,
   };
