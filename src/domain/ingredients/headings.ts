@@ -38,10 +38,12 @@ export function readHeading(line: string): string | null {
   if (text.length > MAX_HEADING_LENGTH) return null;
 
   const isMarked = HEADING_MARKS.test(text);
+  if (!isMarked && /^\d/.test(text)) return null;
+
   const heading = isMarked ? text.replace(MARK_CHARACTERS, '') : text;
   const tokens = tokenizeText(heading);
-  if (!tokens.some(({ kind }) => kind === 'word') || containsAmount(tokens)) return null;
-  return isMarked || isUnmarkedHeading(tokens) ? heading : null;
+  if (!isMarked && !isUnmarkedHeading(tokens)) return null;
+  return tokens.some(({ kind }) => kind === 'word') && !containsAmount(tokens) ? heading : null;
 }
 
 /** Capitals mark headings only if several such lines each stand above an ordinary line; one alone may be a brand. */

@@ -1,5 +1,6 @@
 import { identifyFood, resolveFoodName, TAP_WATER_KEY } from '@domain/foods/identify-food';
 
+import { scaleQuantity } from './amounts';
 import type { Ingredient, Purchase } from './ingredient';
 import { parseIngredientLine } from './parse-ingredient-line';
 import { isKnownFood } from './parser/known-foods';
@@ -7,7 +8,7 @@ import type { PhraseTable } from './parser/phrase-table';
 import { joinTokens, tokenizeText } from './parser/tokens';
 import { extractUnitFromName } from './steps/unit-in-name';
 import { DISTRIBUTIVE_NOTE } from './vocabulary/amount-words';
-import { ALTERNATIVE_SEPARATORS, LIST_SEPARATORS } from './vocabulary/description-words';
+import { ALTERNATIVE_SEPARATORS, LIST_SEPARATORS, SEASONINGS } from './vocabulary/description-words';
 import { CONTAINER_UNITS, EXACT_UNITS, VAGUE_UNITS } from './vocabulary/unit-words';
 
 const MAX_SHARED_ENDING_LENGTH = 24;
@@ -30,18 +31,22 @@ function splitListedFoods(ingredient: Ingredient): Ingredient[] {
   const { name, quantity, quantity_max, unit, note } = ingredient;
   // Without a quantity a slash lists foods ("Salz/Pfeffer"); with one it offers a choice ("50 g Butter/Margarine").
   const parts = splitName(quantity === null ? name.replace(/\/(?!\d)/g, ',') : name, LIST_SEPARATORS);
-  if (parts.length < 2 || isKnownFood(name)) return [ingredient];
+  if (parts.length < 2) return [ingredient];
+  const listsSeasonings = SEASONINGS.matchPhrase(tokenizeText(name), 0) !== null;
+  if (!listsSeasonings && isKnownFood(name)) return [ingredient];
 
   const foods = parts.map(parseIngredientLine);
   const knownFoodCount = foods.filter((food) => isKnownFood(food.name)).length;
   if (knownFoodCount < 2 || parts.some((part) => part.endsWith('-'))) return [ingredient];
 
   const appliesToEach = DISTRIBUTIVE_NOTE.test(note ?? '');
-  const isTotal = (EXACT_UNITS.has(unit) || CONTAINER_UNITS.has(unit)) && !appliesToEach;
+  const isTotal = (EXACT_UNITS.has(unit) || CONTAINER_UNITS.has(unit)) && !appliesToEach && !listsSeasonings;
   if (isTotal && foods.every((food, index) => food.name === parts[index])) return [ingredient];
 
   return foods.map((food, index) => ({
     ...food,
+    // The unit makes the last food of "Salz, Pfeffer, Paprika" the spice.
+    ...(listsSeasonings && food.quantity === null && { unit: food.unit ?? 'pinch' }),
     ...((index === 0 || appliesToEach) && { quantity, quantity_max, unit }),
     // A note describes the food that it follows: "Salz und Paprika, edelsüß".
     note: index === foods.length - 1 ? (note ?? food.note) : food.note,
@@ -65,16 +70,19 @@ function selectAlternative(name: string): string {
   return listCompletions(first, last).find(isKnownFood) ?? name;
 }
 
-function toPurchase(ingredient: Ingredient): Purchase {
+function toPurchase(ingredient: Ingredient, factor: number): Purchase {
   const selectedFood = extractUnitFromName({ ...ingredient, name: selectAlternative(ingredient.name) });
   const { unit } = selectedFood;
   // "Bund Petersilie" is one bunch, but "Prise Salz" is nothing to count.
   const impliesOne = unit !== null && !VAGUE_UNITS.has(unit) && !EXACT_UNITS.has(unit);
-  const quantity = selectedFood.quantity_max ?? selectedFood.quantity ?? (impliesOne ? 1 : null);
+  const quantity = scaleQuantity(selectedFood.quantity_max ?? selectedFood.quantity ?? (impliesOne ? 1 : null), factor);
   return { name: resolveFoodName(selectedFood), quantity, unit: quantity === null ? null : unit };
 }
 
-/** Returns what one buys for `ingredient`: at least one food, each at the top of its range. Scale the result. */
-export function listPurchases(ingredient: Ingredient): Purchase[] {
-  return splitListedFoods(ingredient).map(toPurchase);
+/**
+ * Returns what one buys for `ingredient`, multiplied by `factor`: at least one food, each at the top of its range.
+ * Pass the ingredient unscaled, because its name can hold further amounts ("2 Eier + 1 Eigelb").
+ */
+export function listPurchases(ingredient: Ingredient, factor = 1): Purchase[] {
+  return splitListedFoods(ingredient).map((food) => toPurchase(food, factor));
 }

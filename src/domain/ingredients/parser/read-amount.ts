@@ -3,7 +3,7 @@ import { convertUnit } from 'parse-ingredient';
 import { getUnitGroup, scaleQuantity, sumAmounts } from '../amounts';
 import { ADDITION_SIGNS, EQUIVALENCE_SIGNS, MULTIPLICATION_SIGNS, RANGE_SEPARATORS } from '../vocabulary/amount-words';
 import { CONTAINER_UNITS, EXACT_UNITS } from '../vocabulary/unit-words';
-import { startsFoodName } from './known-foods';
+import { isUnitPartOfName } from './known-foods';
 import type { AmountRange } from './line-state';
 import { readMeasure, readUnit, type AmountMatch } from './read-measure';
 import { getBracketContent, joinTokens, readWords, type Tokens } from './tokens';
@@ -81,7 +81,7 @@ const readSizedItems: AmountReader = (tokens, count) => {
   const sizeIndex = MULTIPLICATION_SIGNS.skipPhrase(tokens, count.endIndex);
   const sizedCount = appendEquivalents(tokens, { ...count, endIndex: sizeIndex });
   const container = sizedCount.endIndex > count.endIndex ? readUnit(tokens, sizedCount.endIndex) : null;
-  if (container?.factor === 1 && !startsFoodName(tokens, container.endIndex - 1)) {
+  if (container?.factor === 1 && !isUnitPartOfName(tokens, container)) {
     return combineMatches(sizedCount, container, { ...count.amount, unit: container.unit });
   }
 
@@ -102,7 +102,7 @@ const readSizedContainer: AmountReader = (tokens, size) => {
 
   const { endIndex } = appendEquivalents(tokens, size);
   const container = readUnit(tokens, endIndex);
-  if (!container || !CONTAINER_UNITS.has(container.unit) || startsFoodName(tokens, endIndex)) return null;
+  if (!container || !CONTAINER_UNITS.has(container.unit) || isUnitPartOfName(tokens, container)) return null;
 
   const startsWithCount = tokens[1]?.key === '-' && quantity_max !== null && quantity_max > 2 * quantity;
   return {

@@ -23,7 +23,7 @@ export interface AmountMatch {
   endIndex: number;
 }
 
-interface UnitMatch extends UnitDefinition {
+export interface UnitMatch extends UnitDefinition {
   notes: readonly string[];
   endIndex: number;
 }

@@ -1,4 +1,4 @@
-import { isKnownFood, startsFoodName } from '../parser/known-foods';
+import { isKnownFood, isUnitPartOfName, startsFoodName } from '../parser/known-foods';
 import { movePrefixToNotes, NO_AMOUNT, type LineState } from '../parser/line-state';
 import { readAmount } from '../parser/read-amount';
 import { readUnit, skipUnitModifiers, type AmountMatch } from '../parser/read-measure';
@@ -40,7 +40,7 @@ function readUnitWithoutQuantity(tokens: Tokens): AmountMatch | null {
   const { unit, notes, endIndex } = match;
   if (tokens[endIndex]?.key !== 'of') {
     const canStartCompound = CONTAINER_UNITS.has(unit) || EXACT_UNITS.has(unit);
-    if (startsFoodName(tokens, endIndex - 1)) return null;
+    if (isUnitPartOfName(tokens, match)) return null;
     if (canStartCompound && !isKnownFood(readWords(tokens, endIndex))) return null;
   }
   return { amount: { ...NO_AMOUNT, unit }, notes, endIndex };

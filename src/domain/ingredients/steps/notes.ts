@@ -1,7 +1,9 @@
+import { identifyFood } from '@domain/foods/identify-food';
+
 import { isKnownFood, MAX_FOOD_WORD_COUNT } from '../parser/known-foods';
 import type { LineState } from '../parser/line-state';
 import { readMeasure } from '../parser/read-measure';
-import { getBracketContent, joinTokens, type Tokens } from '../parser/tokens';
+import { getBracketContent, joinTokens, readWords, type Tokens } from '../parser/tokens';
 import {
   ADDITION_SIGNS,
   DISTRIBUTIVE_NOTE,
@@ -75,6 +77,13 @@ function startsFurtherAmount(tokens: Tokens, index: number): boolean {
   return skipAmount(tokens, conjunction.endIndex) > conjunction.endIndex;
 }
 
+/** "bubbly, active sourdough starter": only the words after the comma look like a food. */
+function followsUnknownAdjective(tokens: Tokens, index: number): boolean {
+  if (index !== 1 || tokens[index]?.key !== ',') return false;
+  const word = joinTokens(tokens, 0, index);
+  return /^[a-z]/.test(word) && !identifyFood(word).aisle && identifyFood(readWords(tokens, index + 1)).aisle !== null;
+}
+
 function findNoteStart(line: LineState): number {
   const { tokens } = line;
   const isList = canListFoods(line);
@@ -84,7 +93,7 @@ function findNoteStart(line: LineState): number {
     0,
   );
   for (let index = skipDescriptors(tokens, firstWordIndex) + 1; index < tokens.length; index++) {
-    if (startsFurtherFood(tokens, index, isList)) continue;
+    if (startsFurtherFood(tokens, index, isList) || followsUnknownAdjective(tokens, index)) continue;
     if (isSeparator(tokens, index) || NOTE_OPENERS.matchPhrase(tokens, index) || startsFurtherAmount(tokens, index)) {
       return index;
     }

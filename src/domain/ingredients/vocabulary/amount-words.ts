@@ -51,7 +51,7 @@ export const QUALIFIERS = createPhraseSet(`
 export const VAGUE_QUANTITIES = createPhraseSet(`
   0 | some | a little | a little bit of | a bit of | a few | few | several | plenty of | lots of | a touch of | to taste
   a knob of | knob of | a drizzle of | drizzle of | a squeeze of | squeeze of | a dollop of | dollop of | a glug of
-  glug of | a sprinkle of | sprinkle of | a sprinkling of | a grating of
+  glug of | a sprinkle of | sprinkle of | a sprinkling of | a grating of | enough
   etwas | etw | wenig* | ein wenig | ein bisschen | ein paar | einig* | mehrere | viel | reichlich | ausreichend
   n b | nach belieben | nach bedarf | nach geschmack`);
 

@@ -1,7 +1,8 @@
 import { createPhraseSet, createPhraseTable } from '../parser/phrase-table';
 
 export const SIZE_PHRASES = `
-  small | medium | large | big | tiny | huge | smallish | largish | sm | med | lg | lge | extra large | extra-large
+  small | medium | large | big | tiny | huge | smallish | largish | sm | md | med | lg | lge | lrg
+  extra large | extra-large
   medium-size | medium-sized | medium size | medium sized | medium-large | small-medium | small to medium
   medium to large | small-sized | large-sized | large size | good-sized | good-size | decent-sized
   bite-size | bite-sized | walnut-sized
@@ -41,7 +42,8 @@ const PROPERTY_PHRASES = `
   crunchy | creamy | smooth | crusty | stale | whole | ground | fine | coarse | thick | thin | flaky | lean | boneless
   skinless | bone-in | skin-on | shell-on | seedless | salted | unsalted | sweetened | unsweetened | sweet | tart | hot
   mild | spicy | strong | plain | natural | neutral | organic | free-range | unwaxed | waxy | floury | roasted | toasted
-  smoked | blanched | light | dark | red | green | yellow | white | black | brown | good | good-quality | ready | sun
+  smoked | blanched | light | dark | red | green | yellow | white | black | brown | good | good-quality | good quality | high-quality | high quality
+  ready | sun
   full-fat | low-fat | low-sodium | homemade | store-bought | juicy | young
   frisch* | tiefgekühlt* | gefroren* | tk | getrocknet* | getr | trocken* | roh* | reif* | fest* | ganz* | gemahlen*
   gem | fein* | grob* | mager* | gesalzen* | ungesalzen* | ungesüßt* | süß* | säuerlich* | scharf* | mild* | stark*

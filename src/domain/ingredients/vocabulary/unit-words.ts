@@ -14,7 +14,7 @@ const UNIT_SPELLINGS: Partial<Record<Unit, string>> = {
   dl: 'deziliter | decilitre | decilitres',
   l: 'lt | ltr | litre | litres',
   tsp: 'tsps | teasp | teaspoonfuls | teelöffel | teel | kaffeelöffel',
-  tbsp: 'tbsps | tbs | tbl | tbls | tblsp | tablespoonfuls | esslöffel | essl | suppenlöffel',
+  tbsp: 'tbsps | tb | tbs | tbl | tbls | tblsp | tablespoonfuls | esslöffel | essl | suppenlöffel',
   cup: 'tas',
   can: 'tin | tins | ds | do | döschen | büchse | büchsen',
   jar: 'gl | gläschen',
@@ -74,7 +74,7 @@ export const UNIT_WORDS = createPhraseTable<UnitDefinition>([
   [{ unit: 'g', factor: 0.001 }, 'mg | milligramm'],
   [{ unit: 'g', factor: 10 }, 'dag | dkg | deka | dekagramm'],
   [{ unit: 'g', factor: 500 }, 'pfund | pfd'],
-  [{ unit: null, factor: 1 }, 'piece | pieces | pc | pcs | stück | stücke | stk | stck | st'],
+  [{ unit: null, factor: 1 }, 'piece | pieces | pc | pcs | item | items | stück | stücke | stk | stck | st'],
   [{ unit: null, factor: 2 }, 'paar'],
   [{ unit: null, factor: 12 }, 'dozen | dutzend'],
 ]);
@@ -88,7 +88,7 @@ export const CASE_SENSITIVE_UNITS: ReadonlyMap<string, Unit> = new Map([
 
 /** Words after a unit: "1 TL, gestr. Salz". */
 export const TRAILING_UNIT_MODIFIERS = createPhraseSet(`
-  gestr | , gestr | gestrichen | , gestrichen | gehäuft | , gehäuft | heaped | , heaped | heaping | voll | full`);
+  gestr | , gestr | gestrichen | , gestrichen | gehäuft | , gehäuft | heaped | , heaped | heaping | voll | full of`);
 
 /** Words between a quantity and its unit: "1 gestr. TL", "2 large cans". */
 export const UNIT_MODIFIERS = createPhraseSet(
@@ -100,7 +100,7 @@ export const UNIT_MODIFIERS = createPhraseSet(
 
 /** Words that count pieces as a unit does but have no unit of their own. They go to the note: "2 ears of corn". */
 export const PIECE_WORDS = createPhraseSet(`
-  each
+  each | portion | portions | portionen | batch | batches
   piece | pieces | chunk | knob | knobs | length | lengths | ear | ears | loaf | loaves | strip | strips | link | links
   stück | stückchen | stich | klecks | knolle | knollen | laib | laibe | kolben | staude | stauden | streifen | beet`);
 

@@ -1,0 +1,87 @@
+import { identifyFood } from '@domain/foods/identify-food';
+
+import type { Unit } from '../ingredient';
+import { parseIngredientLine } from '../parse-ingredient-line';
+import { listPurchases } from '../purchases';
+
+function describePurchase(name: string, quantity: number | null = null, unit: Unit | null = null) {
+  return { foodKey: identifyFood(name).key, quantity, unit };
+}
+
+function listLinePurchases(line: string) {
+  return listPurchases(parseIngredientLine(line)).map(({ name, quantity, unit }) =>
+    describePurchase(name, quantity, unit),
+  );
+}
+
+describe('listPurchases', () => {
+  it.each(['Salz und Pfeffer', 'Salz, Pfeffer aus der Mühle', 'Salz/Pfeffer', 'salt & freshly ground black pepper'])(
+    'splits "%s"',
+    (line) => {
+      expect(listLinePurchases(line)).toEqual([describePurchase('Salz'), describePurchase('Pfeffer')]);
+    },
+  );
+
+  it.each(['mac and cheese', '1 box macaroni and cheese', '500 g Erbsen und Möhren', '200 g Käse, Gouda'])(
+    'does not split "%s"',
+    (line) => {
+      expect(listLinePurchases(line)).toHaveLength(1);
+    },
+  );
+
+  it('gives the amount to the first listed food', () => {
+    expect(listLinePurchases('1 TL Salz, Pfeffer')).toEqual([
+      describePurchase('Salz', 1, 'tsp'),
+      describePurchase('Pfeffer'),
+    ]);
+  });
+
+  it('gives the amount to every listed food after "je"', () => {
+    expect(listLinePurchases('je 1 TL Salz und Zucker')).toEqual([
+      describePurchase('Salz', 1, 'tsp'),
+      describePurchase('Zucker', 1, 'tsp'),
+    ]);
+  });
+
+  it('reads the own amount of a further food', () => {
+    expect(listLinePurchases('1 Zwiebel, 2 Knoblauchzehen')).toEqual([
+      describePurchase('Zwiebel', 1),
+      describePurchase('Knoblauch', 2, 'clove'),
+    ]);
+  });
+
+  it.each([
+    ['Butter oder Margarine', 'Butter'],
+    ['chicken or vegetable stock', 'chicken stock'],
+    ['Gemüse- oder Hühnerbrühe', 'Gemüsebrühe'],
+    ['Wasser oder Milch', 'Milch'],
+  ])('selects one alternative of "%s"', (line, expectedName) => {
+    expect(listLinePurchases(line)).toEqual([describePurchase(expectedName)]);
+  });
+
+  it('scales the amount of a further food too', () => {
+    const purchases = listPurchases(parseIngredientLine('2 Eier + 50 ml Milch'), 2);
+    expect(purchases.map(({ quantity }) => quantity)).toEqual([4, 100]);
+  });
+
+  it('takes the top of a range', () => {
+    expect(listLinePurchases('3–4 Tomaten')).toEqual([describePurchase('Tomaten', 4)]);
+  });
+
+  it('takes the whole fruit for its juice', () => {
+    expect(listLinePurchases('Saft einer Zitrone')).toEqual([describePurchase('Zitrone', 1)]);
+  });
+
+  it('counts a unit without a quantity as one', () => {
+    expect(listLinePurchases('Bund Radieschen')).toEqual([describePurchase('Radieschen', 1, 'bunch')]);
+  });
+
+  it('gives a pinch no amount', () => {
+    expect(listLinePurchases('a pinch of salt')).toEqual([describePurchase('salt')]);
+  });
+
+  it('finds the unit in a name that the user entered in its own field', () => {
+    const ingredient = { quantity: 2, quantity_max: null, unit: null, name: 'Knoblauchzehen', note: null };
+    expect(listPurchases(ingredient)).toEqual([{ name: 'Knoblauch', quantity: 2, unit: 'clove' }]);
+  });
+});
