@@ -36,7 +36,7 @@ export function removeTemplateArtefacts(line: string): string {
 }
 
 /** Splits "200 g flour, 1 onion, diced, salt" at the commas that start a new ingredient. */
-function splitCommaList(line: string): string[] {
+export function splitCommaList(line: string): string[] {
   const fragments = line.split(/[,;] (?![^()]{0,100}\))|(?<!\d),(?=\d)/);
   if (fragments.filter(startsWithNumber).length < 2) return [line];
 

@@ -19,7 +19,8 @@ const LABELS: [SectionKind, string[]][] = [
   ]],
   ['nutrition', ['nutrition(?:al)?\\b.*', 'nahrwert.*']],
   ['other', [
-    "(?:\\w+(?:'s)? )?(?:notes?|tips?)", '(?:special |kitchen )?(?:equipment|tools|utensils)(?: needed)?', 'video',
+    "(?:\\w+(?:'s)? )?(?:notes?|tips?)", 'video',
+    '(?:\\w+ )?(?:equipment|tools|utensils)(?: (?:needed|required|used|you.*))?',
     'variations?', 'storage', 'faqs?', 'tags?', '(?:\\d+ )?(?:comments?|reviews?|ratings?|kommentare?|bewertungen)',
     'leave a .*', '(?:did you (?:make|try|like)|tried this|rate this|share this|you (?:may|might) also) .*',
     '(?:related|more|similar) (?:\\w+ )?(?:recipes|posts)', '(?:unser |mein )?tipps?', 'hinweise?', 'notizen',

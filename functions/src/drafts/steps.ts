@@ -6,7 +6,8 @@ import { classifySectionLabel } from './section-labels';
 
 const MAX_HEADING_LENGTH = 60;
 const STEP_MARKER =
-  /^(?:(?:step|schritt) ?\d{1,2}(?: ?(?:of|von|\/) ?\d{1,2})?\b ?[.:)–-]?|\d{1,2}\.? schritt\b:?|\d{1,2}(?:\.\)?|\)|:?$| [–-] )(?!\d)|[•*–-] ) ?/i;
+  /^(?:(?:step|schritt) ?\d{1,2}(?: ?(?:of|von|\/) ?\d{1,2})?\b ?[.:)|–-]?|\d{1,2}\.? schritt\b:?|\d{1,2}(?:\.\)?|\)|:?$| ?[–-] )(?!\d)|[•*–-] ) ?/i;
+const STEP_NUMBER_SUFFIX = /(?:step|schritt)[ _-]?\d+$/i;
 const INLINE_STEP_NUMBER = /(?<=[.!?)]) ?(?<!\d\.)(?=\d{1,2}[.)] ?\p{Lu})/u;
 /** What remains of a paragraph break when a site removes the tags from its steps: "…until soft.Add the rice". */
 const MISSING_PARAGRAPH_BREAK = /(?<=\p{Ll}{3}[.!]),?(?=\p{Lu}\p{Ll})/u;
@@ -26,7 +27,7 @@ function getLetters(text: string): string {
   return foldText(text).replace(/\P{L}/gu, '');
 }
 
-/** Reads a `HowToStep`, `HowToSection` or `ItemList`. Its name is a heading unless it only repeats the text. */
+/** Reads a `HowToStep`, `HowToSection` or `ItemList`. Its name is a heading unless it numbers or repeats the text. */
 function listNodeEntries(node: JsonObject, isWholeMethod: boolean, depth: number): string[] {
   const content = [node.itemListElement, node.item, node.text, node.description].find((value) =>
     listValues(value).some(Boolean),
@@ -35,8 +36,8 @@ function listNodeEntries(node: JsonObject, isWholeMethod: boolean, depth: number
 
   const entries = listEntries(content, isWholeMethod, depth);
   const name = convertHtmlToText(getFirstText(node.name));
-  const isHeading = name.length < MAX_HEADING_LENGTH && !getLetters(entries[0] ?? '').includes(getLetters(name));
-  return isHeading ? [formatStepHeading(name), ...entries] : entries;
+  const isRedundant = STEP_NUMBER_SUFFIX.test(name) || getLetters(entries[0] ?? '').includes(getLetters(name));
+  return isRedundant || name.length >= MAX_HEADING_LENGTH ? entries : [formatStepHeading(name), ...entries];
 }
 
 /** Returns one entry per list item, or one per line if a single text holds the whole method. */

@@ -1,7 +1,7 @@
 import { decodeBuffer } from 'encoding-sniffer';
 
 import { parseWebUrl } from '@domain/capture/source-url';
-import type { DraftIngredient, RecipeDraft } from '@domain/recipes/recipe-draft';
+import type { DraftIngredient } from '@domain/recipes/recipe-draft';
 
 import { convertSchemaRecipe, type ExtractedRecipe } from '../drafts/schema-recipe';
 import { parseHtml } from './html/parse-html';
@@ -36,12 +36,11 @@ function selectMainRecipe(nodes: unknown[]): ExtractedRecipe {
   return recipes[0] ?? convertSchemaRecipe({});
 }
 
-/** Some sites list only the names of the ingredients in their structured data. */
-function selectIngredients({ ingredients }: RecipeDraft, fallback: RecipeDraft): DraftIngredient[] {
-  const lacksAmounts = !hasAmounts(ingredients) && hasAmounts(fallback.ingredients);
-  const isFallbackBetter =
-    ingredients.length === 0 || (lacksAmounts && fallback.ingredients.length >= ingredients.length);
-  return isFallbackBetter ? fallback.ingredients : ingredients;
+/** Some sites list only the names in their structured data. A list of about that length with amounts is better. */
+function selectIngredients(ingredients: DraftIngredient[], fallback: DraftIngredient[]): DraftIngredient[] {
+  if (ingredients.length === 0) return fallback;
+  const isSameList = fallback.length >= ingredients.length && fallback.length <= ingredients.length + 2;
+  return isSameList && !hasAmounts(ingredients) && hasAmounts(fallback) ? fallback : ingredients;
 }
 
 function fillMissingFields({ draft, imageUrl }: ExtractedRecipe, fallback: ExtractedRecipe): ExtractedRecipe {
@@ -53,7 +52,7 @@ function fillMissingFields({ draft, imageUrl }: ExtractedRecipe, fallback: Extra
       servings: draft.servings ?? fallback.draft.servings,
       prep_min,
       cook_min,
-      ingredients: selectIngredients(draft, fallback.draft),
+      ingredients: selectIngredients(draft.ingredients, fallback.draft.ingredients),
       steps: draft.steps.length > 0 ? draft.steps : fallback.draft.steps,
       notes: draft.notes ?? fallback.draft.notes,
       nutrition: draft.nutrition ?? fallback.draft.nutrition,

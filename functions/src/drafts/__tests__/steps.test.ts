@@ -17,7 +17,7 @@ describe('parseSteps', () => {
     [
       'steps named by their number',
       [
-        { name: 'Step 1', text: FIRST_STEP },
+        { name: 'Onion soup step 1', text: FIRST_STEP },
         { name: '2. Schritt', text: SECOND_STEP },
       ],
     ],

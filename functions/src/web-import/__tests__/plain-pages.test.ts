@@ -27,6 +27,8 @@ describe('the ingredients of a page without structured data', () => {
     ['a labelled list', INGREDIENTS],
     ['a list without a label', LIST + PARAGRAPHS],
     ['the lines of a paragraph', `<p><b>Zutaten für 4 Personen:</b><br>${LINES.join('<br>')}</p>${PARAGRAPHS}`],
+    ['a comma-separated paragraph', `<p>Zutaten: ${LINES.join(', ')}</p>`],
+    ['the lines of a heading element', `<h4>Ingredients</h4><h5>${LINES.join('<br>')}</h5>`],
     ['a table', `<h2>Zutaten</h2><table>${renderCells('tr', 'td')}</table>`],
     ['the lines of a table cell', `<h2>Zutaten</h2><table><tr><td>${LINES.join('<br>')}</table>`],
     ['a grid', `<h2>Zutaten</h2>${renderCells('div', 'div')}`],
@@ -34,9 +36,14 @@ describe('the ingredients of a page without structured data', () => {
     ['a list with controls', `<h2>You’ll need</h2><ul><li>${LINES.join('<button>Buy</button><li>')}</ul>`],
     ['a list that is repeated in other units', INGREDIENTS + LIST.replace('200 g', '7 oz')],
     ['a list after a menu', `<ul><li><a href="/">Milk</a><li><a href="/">Rice</a></ul>${INGREDIENTS}`],
-    ['a list before the equipment', `${INGREDIENTS}<h2>Equipment</h2><ul><li>1 whisk</ul>`],
+    ['a list before the equipment', `${INGREDIENTS}<h2>Tools you’ll need</h2><ul><li>1 whisk</ul>`],
   ])('are read from %s', (_description, html) => {
     expect(readDraft(html)?.ingredients.map(({ text }) => text)).toEqual(LINES);
+  });
+
+  it('keep amounts that follow their foods in a grid without rows', () => {
+    const html = '<h2>Zutaten</h2><div><p>Mehl<p>200 g<p>Milch<p>300 ml</div>';
+    expect(readDraft(html)?.ingredients.map(({ text }) => text)).toEqual(['Mehl 200 g', 'Milch 300 ml']);
   });
 
   it('keep their group headings', () => {
@@ -59,6 +66,11 @@ describe('the steps of a page without structured data', () => {
     ['paragraphs before another topic', `${INGREDIENTS}${PARAGRAPHS}<h2>About us</h2><p>We like to cook at home.</p>`],
   ])('are read from %s', (_description, html) => {
     expect(readDraft(html)?.steps).toEqual(STEPS);
+  });
+
+  it('are read from short phrases directly under the label', () => {
+    const html = `${INGREDIENTS}<p>Zubereitung</p><p>– Alles glatt rühren<br>– Dünn ausbacken</p>`;
+    expect(readDraft(html)?.steps).toEqual(['Alles glatt rühren', 'Dünn ausbacken']);
   });
 });
 

@@ -9,9 +9,10 @@ import { classifySectionLabel } from '../../drafts/section-labels';
 /** One line of text as a browser would break it. */
 export interface TextLine {
   text: string;
-  /** The innermost block element, or the enclosing heading. */
+  /** The innermost block element. */
   block: Element | null;
-  /** The innermost list item or table row. */
+  headingLevel: number | null;
+  /** The innermost list item, table row or element that serves as one. */
   item: Element | null;
   isBold: boolean;
   isLink: boolean;
@@ -26,10 +27,23 @@ const IGNORED_TAG_NAMES = new Set([
 ]);
 const IGNORED_CLASS_OR_ID =
   /(?:^|\s)(?:sr-only|screen-reader-text|visually-?hidden|comments|comments-area|comment-?list)(?:\s|$)/i;
+export const INGREDIENTS_CLASS = /ingredient|zutat/i;
+const ROOT_CONTEXT: TextContext = { block: null, headingLevel: null, item: null, isBold: false, isLink: false };
 const WORD_CHARACTER = /[\p{L}\p{N}]/u;
 
-export function getHeadingLevel(element: Element | null): number | null {
-  return element && /^h[1-6]$/.test(element.name) ? Number(element.name[1]) : null;
+/** A heading element with several line breaks was chosen for its font and is no heading. */
+function getHeadingLevel(element: Element): number | null {
+  if (!/^h[1-6]$/.test(element.name)) return null;
+  return DomUtils.getElementsByTagName('br', element.children, false, 2).length < 2 ? Number(element.name[1]) : null;
+}
+
+/** Besides real list items, this accepts each of several sibling elements with the same ingredient class. */
+function isListEntry(element: Element): boolean {
+  if (element.name === 'li' || element.name === 'tr') return true;
+  const className = element.attribs.class ?? '';
+  if (element.name !== 'div' || !INGREDIENTS_CLASS.test(className)) return false;
+  const siblings = [DomUtils.prevElementSibling(element), DomUtils.nextElementSibling(element)];
+  return siblings.some((sibling) => sibling?.attribs.class === className);
 }
 
 function isIgnored(element: Element): boolean {
@@ -73,8 +87,9 @@ export function listTextLines(root: ParentNode): TextLine[] {
 
     const isBlock = BLOCK_TAG_NAMES.has(node.name) || node.name === 'button';
     const childContext = {
-      block: isBlock && !getHeadingLevel(context.block) ? node : context.block,
-      item: node.name === 'li' || node.name === 'tr' ? node : context.item,
+      block: isBlock ? node : context.block,
+      headingLevel: context.headingLevel ?? getHeadingLevel(node),
+      item: isListEntry(node) ? node : context.item,
       isBold: context.isBold || node.name === 'b' || node.name === 'strong',
       isLink: context.isLink || node.name === 'a',
     };
@@ -84,7 +99,7 @@ export function listTextLines(root: ParentNode): TextLine[] {
     if (isBlock) endLine();
   }
 
-  for (const child of root.children) visitNode(child, { block: null, item: null, isBold: false, isLink: false });
+  for (const child of root.children) visitNode(child, ROOT_CONTEXT);
   endLine();
   return lines;
 }

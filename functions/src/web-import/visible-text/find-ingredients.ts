@@ -3,6 +3,7 @@ import { groupIngredientLines } from '@domain/ingredients/headings';
 import type { DraftIngredient } from '@domain/recipes/recipe-draft';
 
 import { isIngredientLine, startsWithNumber } from '../../drafts/ingredient-lines';
+import { INGREDIENTS_CLASS } from '../html/text-lines';
 import { hasClassHint, isSentence, type PageRow } from './page-rows';
 
 const MAX_LINE_LENGTH = 250;
@@ -13,13 +14,12 @@ const MAX_GAP_ROW_COUNT = 2;
 const MAX_LABEL_DISTANCE = 12;
 const COPY_COUNTS = [4, 3, 2];
 const MIN_REPEATED_FRACTION = 0.8;
-const INGREDIENTS_CLASS = /ingredient|zutat/i;
 const LIST_CONTROL = /serves|servings|portion|person|yield|makes|metric|units|scale|cook mode/i;
 const NUTRIENT =
   /^[^\p{L}]*(?:m?g )?(?:total |saturated )?(?:kcal|calories|energy|energie|protein|fat|fett|carbs|carbohydrates?|eiwei(?:ß|ss)|kohlenhydrate)[^\p{L}]*(?:m?g|kcal|kj)?[^\p{L}]*$/iu;
 /** Lines that start with a number which is no amount: steps, times, servings, ratings and energy. */
 const OTHER_NUMBER =
-  /^\d+[.)] |^[^\p{L}]+(?:$|(?:min|mins|minutes?|minuten|h|hrs?|hours?|std|stunden?|servings?|portionen|personen|stars?|sterne|k?cal|calories|kj)(?!\p{L}))/iu;
+  /^\d+[.)-] \D|^[^\p{L}]+(?:$|(?:min|mins|minutes?|minuten|h|hrs?|hours?|std|stunden?|servings?|portionen|personen|stars?|sterne|k?cal|calories|kj)(?!\p{L}))/iu;
 
 /** Nearby rows with one signature. */
 interface RowCluster {

@@ -2,24 +2,32 @@ import { assembleSteps, formatStepHeading } from '../../drafts/steps';
 import { hasClassHint, isSentence, listAncestors, listCommonAncestors, type PageRow } from './page-rows';
 
 const STEPS_CLASS = /instruction|direction|step|method|preparation|zubereitung/i;
-const NUMBERED_STEP = /^(?:(?:step|schritt) ?\d|\d{1,2}[.)] )/i;
+const NUMBERED_STEP = /^(?:(?:step|schritt) ?\d|\d{1,2}[.)-] )/i;
 /** The number of rows, such as controls or equipment, that may precede the first step. */
 const MAX_FIRST_STEP_DISTANCE = 30;
+const SAMPLE_ROW_COUNT = 8;
 /** The heading level assumed for a section that no heading opens. */
 const DEFAULT_SECTION_LEVEL = 3;
 
-function takeWhile(rows: PageRow[], predicate: (row: PageRow) => boolean): PageRow[] {
-  const endIndex = rows.findIndex((row) => !predicate(row));
+function takeWhile(rows: PageRow[], predicate: (row: PageRow, index: number) => boolean): PageRow[] {
+  const endIndex = rows.findIndex((row, index) => !predicate(row, index));
   return endIndex < 0 ? rows : rows.slice(0, endIndex);
 }
 
-function isStepText(row: PageRow): boolean {
-  return row.headingLevel === null && !row.isLink && (isSentence(row.text) || row.text.split(' ', 8).length === 8);
+function countWords(text: string): number {
+  return text.split(' ').length;
 }
 
-/** Finds a row that is certainly a step. Its markup identifies the others. */
-function findSampleStep(rows: PageRow[]): PageRow | undefined {
-  const textRows = rows.filter(isStepText).slice(0, 4);
+/** A step is a sentence, a long phrase, or the first of several phrases directly under the label. */
+function isStepText(row: PageRow, index: number, rows: PageRow[]): boolean {
+  if (row.headingLevel !== null || row.isLink || row.label) return false;
+  const startsLabelledList = rows[index - 1]?.label === 'steps' && rows[index + 1]?.signature === row.signature;
+  return isSentence(row.text) || countWords(row.text) >= (startsLabelledList ? 3 : 8);
+}
+
+/** Finds a row near the start of the section that is certainly a step. Its markup identifies the others. */
+function findSampleStep(sectionRows: PageRow[]): PageRow | undefined {
+  const textRows = sectionRows.slice(0, sectionRows.findIndex(isStepText) + SAMPLE_ROW_COUNT).filter(isStepText);
   return (
     textRows.find((row) => row.signature.startsWith('li<ol') || NUMBERED_STEP.test(row.text)) ??
     textRows.find((row) => textRows.some((other) => other !== row && other.signature === row.signature)) ??
@@ -27,18 +35,18 @@ function findSampleStep(rows: PageRow[]): PageRow | undefined {
   );
 }
 
-/** Returns the rows of the section after `openingRow`. It ends at another label or with the element around it. */
-function listSectionRows(openingRow: PageRow, followingRows: PageRow[]): PageRow[] {
-  const firstTextIndex = followingRows.slice(0, MAX_FIRST_STEP_DISTANCE).findIndex(isStepText);
-  const firstTextRow = followingRows[firstTextIndex];
+/** Returns the section of `rows` with the first step text. It ends at another label or with the element around it. */
+function listSectionRows(openingRow: PageRow, rows: PageRow[]): PageRow[] {
+  const firstTextIndex = rows.slice(0, MAX_FIRST_STEP_DISTANCE).findIndex(isStepText);
+  const firstTextRow = rows[firstTextIndex];
   if (!firstTextRow) return [];
 
   const container = listCommonAncestors(openingRow.element, firstTextRow.element).find(({ name }) => name !== 'p');
-  const startIndex = followingRows.slice(0, firstTextIndex).findLastIndex(({ label }) => label) + 1;
-  return takeWhile(
-    followingRows.slice(startIndex),
-    (row) => (row.label ?? 'steps') === 'steps' && (!container || listAncestors(row.element).includes(container)),
-  );
+  const labelIndex = rows.slice(0, firstTextIndex).findLastIndex(({ label }) => label);
+  return takeWhile(rows.slice(Math.max(labelIndex, 0)), (row, index) => {
+    const isOtherLabel = index > 0 && row.label !== null && row.label !== 'steps';
+    return !isOtherLabel && (!container || listAncestors(row.element).includes(container));
+  });
 }
 
 function startsOtherTopic(row: PageRow, sectionLevel: number): boolean {
@@ -48,7 +56,7 @@ function startsOtherTopic(row: PageRow, sectionLevel: number): boolean {
 
 /** Reads the steps that follow `openingRow`, which is their label or the last ingredient. */
 function readSteps(openingRow: PageRow, followingRows: PageRow[]): string[] {
-  const sectionRows = listSectionRows(openingRow, followingRows);
+  const sectionRows = listSectionRows(openingRow, openingRow.label ? [openingRow, ...followingRows] : followingRows);
   const stepSignature = findSampleStep(sectionRows)?.signature;
   const lines: string[] = [];
   let pendingHeading: string | null = null;

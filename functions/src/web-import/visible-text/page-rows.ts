@@ -2,12 +2,14 @@ import { isTag, type Element, type ParentNode } from 'domhandler';
 
 import { parseAmount } from '@domain/ingredients/parse-amount';
 
-import { removeTemplateArtefacts } from '../../drafts/ingredient-lines';
+import { removeTemplateArtefacts, splitCommaList } from '../../drafts/ingredient-lines';
 import { classifySectionLabel, type SectionKind } from '../../drafts/section-labels';
-import { getHeadingLevel, listTextLines, type TextLine } from '../html/text-lines';
+import { listTextLines, type TextLine } from '../html/text-lines';
 
 const MAX_LINES_PER_ITEM = 5;
 const MAX_AMOUNT_LENGTH = 20;
+/** The content must be longer than a value such as that of "Preparation: 10 minutes". */
+const INLINE_LABEL = /^([^:]{1,40}): (.{25,})/;
 
 /** A heading, a line of a paragraph, or a whole list item or table row. */
 export interface PageRow {
@@ -47,7 +49,7 @@ export function isSentence(text: string): boolean {
 }
 
 function createRow(lines: [TextLine, ...TextLine[]], item: Element | null): PageRow {
-  const [{ block }] = lines;
+  const [{ block, headingLevel }] = lines;
   const text = removeTemplateArtefacts(lines.map((line) => line.text).join(' '));
   const element = item ?? block;
   return {
@@ -59,7 +61,7 @@ function createRow(lines: [TextLine, ...TextLine[]], item: Element | null): Page
     isItem: item !== null,
     isBold: lines.every(({ isBold }) => isBold),
     isLink: lines.every(({ isLink }) => isLink),
-    headingLevel: lines.length === 1 ? getHeadingLevel(block) : null,
+    headingLevel: lines.length === 1 ? headingLevel : null,
     label: classifySectionLabel(text),
   };
 }
@@ -80,10 +82,6 @@ function isSingleEntry(lines: TextLine[]): boolean {
   return lines.length <= MAX_LINES_PER_ITEM && entryCount <= 1;
 }
 
-function countCommonAncestors(first: PageRow, second: PageRow): number {
-  return listCommonAncestors(first.element, second.element).length;
-}
-
 function isBareAmount({ text, isItem }: PageRow): boolean {
   return !isItem && text.length <= MAX_AMOUNT_LENGTH && parseAmount(text) !== null;
 }
@@ -92,30 +90,60 @@ function isPlainPhrase(row: PageRow | undefined): row is PageRow {
   return row !== undefined && row.label === null && row.headingLevel === null && !isSentence(row.text);
 }
 
-/** Grid layouts put an amount and its food into separate blocks. Each amount joins the row nearest to it in the tree. */
+/** Returns a positive number if `row` is nearer in the tree to `previousRow` than to `nextRow`, and 0 for a tie. */
+function compareProximity(row: PageRow, previousRow: PageRow, nextRow: PageRow | undefined): number {
+  const countCommonAncestors = (other?: PageRow) => listCommonAncestors(row.element, other?.element ?? null).length;
+  return countCommonAncestors(previousRow) - countCommonAncestors(nextRow);
+}
+
+/**
+ * Grid layouts put an amount and its food into separate blocks. Each amount joins the row nearest to it in the tree.
+ * Where all cells are siblings, the amounts follow their foods if the last cell is an amount.
+ */
 function joinBareAmounts(rows: PageRow[]): PageRow[] {
+  const endsWithAmount = new Map(rows.map((row) => [row.element?.parent, isBareAmount(row)]));
   const joinedRows: PageRow[] = [];
   let pendingAmount = '';
+
+  function followsFood(row: PageRow, previousRow: PageRow, nextRow: PageRow | undefined): boolean {
+    const proximity = compareProximity(row, previousRow, nextRow);
+    return proximity === 0 ? endsWithAmount.get(row.element?.parent) === true : proximity > 0;
+  }
+
   for (const [index, row] of rows.entries()) {
     const [previousRow, nextRow] = [joinedRows.at(-1), rows[index + 1]];
     const isAmount = isBareAmount(row);
-    const followsFood =
-      isAmount &&
-      isPlainPhrase(previousRow) &&
-      (!nextRow || countCommonAncestors(row, previousRow) > countCommonAncestors(row, nextRow));
     const text = pendingAmount + row.text;
 
     pendingAmount = '';
-    if (followsFood) previousRow.text += ` ${text}`;
+    if (isAmount && isPlainPhrase(previousRow) && followsFood(row, previousRow, nextRow))
+      previousRow.text += ` ${text}`;
     else if (isAmount && isPlainPhrase(nextRow)) pendingAmount = `${text} `;
     else joinedRows.push({ ...row, text });
   }
   return joinedRows;
 }
 
+/** Splits "Zubereitung: Das Mehl sieben…" into the label and its content. */
+function splitInlineLabel(row: PageRow): PageRow[] {
+  const [, labelText = '', content = ''] = INLINE_LABEL.exec(row.text) ?? [];
+  const label = classifySectionLabel(labelText);
+  if (row.isItem || (label !== 'ingredients' && label !== 'steps')) return [row];
+  return [
+    { ...row, text: labelText, label },
+    { ...row, text: content, label: null },
+  ];
+}
+
+/** Splits a comma-separated paragraph under the ingredients label into one row per ingredient. */
+function splitInlineList(row: PageRow, index: number, rows: PageRow[]): PageRow[] {
+  if (row.isItem || rows[index - 1]?.label !== 'ingredients') return [row];
+  return splitCommaList(row.text).map((text) => ({ ...row, text }));
+}
+
 export function listPageRows(root: ParentNode): PageRow[] {
   const rows = groupLinesByItem(listTextLines(root)).flatMap((lines) =>
     isSingleEntry(lines) ? createRow(lines, lines[0].item) : lines.map((line) => createRow([line], null)),
   );
-  return joinBareAmounts(rows);
+  return joinBareAmounts(rows).flatMap(splitInlineLabel).flatMap(splitInlineList);
 }
