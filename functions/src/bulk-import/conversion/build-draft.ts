@@ -2,7 +2,7 @@ import { cleanText } from '@core/text';
 import { extractWebUrl } from '@domain/capture/source-url';
 import { groupIngredientLines, readHeading } from '@domain/ingredients/headings';
 import type { Nutrition } from '@domain/recipes/recipe';
-import type { RecipeDraft } from '@domain/recipes/recipe-draft';
+import type { DraftIngredient, RecipeDraft } from '@domain/recipes/recipe-draft';
 import { normalizeTags } from '@domain/recipes/tags';
 
 import { parseMinutes, resolveTimes } from '../../drafts/durations';
@@ -46,6 +46,19 @@ function cleanIngredientLine(line: string): string {
   return isBoldHeading ? line : removeInlineMarkdown(line);
 }
 
+/** A Markdown heading always opens a group, even one such as "# 200 g starter" that reads like an ingredient. */
+function buildIngredients(lines: string[]): DraftIngredient[] {
+  const sections: { heading: string | null; lines: string[] }[] = [{ heading: null, lines: [] }];
+  for (const line of lines.map(cleanIngredientLine)) {
+    const heading = readMarkdownHeading(line);
+    if (heading) sections.push({ heading, lines: [] });
+    else sections.at(-1)?.lines.push(line);
+  }
+  return sections.flatMap((section) =>
+    groupIngredientLines(section.lines).map(({ text, group }) => ({ text, group: group ?? section.heading })),
+  );
+}
+
 export function buildDraft(recipe: RawRecipe): RecipeDraft {
   return {
     ...buildSourceAndNotes(recipe),
@@ -56,7 +69,7 @@ export function buildDraft(recipe: RawRecipe): RecipeDraft {
       cookMinutes: parseMinutes(recipe.cookTime),
       totalMinutes: parseMinutes(recipe.totalTime),
     }),
-    ingredients: groupIngredientLines(recipe.ingredients.map(cleanIngredientLine)),
+    ingredients: buildIngredients(recipe.ingredients),
     steps: buildSteps(recipe.steps),
     nutrition: recipe.nutrition ?? null,
     tags: normalizeTags(recipe.tags),

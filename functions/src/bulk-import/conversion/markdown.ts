@@ -1,3 +1,5 @@
+import { cleanText } from '@core/text';
+
 // Every repetition stops at the next opening delimiter, which keeps matching linear in the length of the text.
 const IMAGE = /!\[[^[\]\n]*\]\([^()\n]*\)|\[photo:[^[\]\n]*\]/g;
 const LINK = /\[([^[\]\n]+)\]\(([^()\s]+)\)/g;
@@ -19,5 +21,11 @@ export function removeInlineMarkdown(text: string): string {
 
 /** Turns `text` into a heading line for a list of ingredients or steps. Empty text stays empty. */
 export function markHeading(text: string): string {
-  return text.trim() && `# ${text}`;
+  const heading = cleanText(text);
+  return heading && `# ${heading}`;
+}
+
+/** Returns the text of "# Dough" or "#Dough". "#10 can of tomatoes" is no heading. */
+export function readMarkdownHeading(line: string): string | null {
+  return /^#+(?: |(?=\p{L}))(.+)/u.exec(line)?.[1]?.replace(/ ?:$/, '') ?? null;
 }
