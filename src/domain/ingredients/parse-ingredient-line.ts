@@ -37,9 +37,12 @@ function trimPunctuation(text: string): string {
   return text.slice(startOffset, endOffset);
 }
 
-/** Removes Markdown emphasis and splits "400-g-Dose", which would otherwise be one word. */
+/** Removes Markdown emphasis and dot leaders, and splits "400-g-Dose", which would otherwise be one word. */
 function normalizeLine(line: string): string {
-  return removeListMarker(line.replace(/\*\*/g, '')).replace(/(\d)[- ]?(k?g|m?l|oz)-(?=[a-z])/gi, '$1 $2 ');
+  return removeListMarker(line.replace(/\*\*/g, '').replace(/\.{4,}/g, ' ')).replace(
+    /(\d)[- ]?(k?g|m?l|oz)-(?=[a-z])/gi,
+    '$1 $2 ',
+  );
 }
 
 function buildName({ tokens, amount }: LineState): string {

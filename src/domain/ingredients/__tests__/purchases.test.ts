@@ -64,6 +64,10 @@ describe('listPurchases', () => {
     expect(purchases.map(({ quantity }) => quantity)).toEqual([4, 100]);
   });
 
+  it('reads an ambiguous name among seasonings as the spice', () => {
+    expect(listLinePurchases('Salz, Pfeffer, Paprika').at(-1)).toEqual(describePurchase('Paprikapulver'));
+  });
+
   it('takes the top of a range', () => {
     expect(listLinePurchases('3–4 Tomaten')).toEqual([describePurchase('Tomaten', 4)]);
   });

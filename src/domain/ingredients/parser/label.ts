@@ -1,8 +1,8 @@
-import { VAGUE_QUANTITIES } from '../vocabulary/amount-words';
-import { HEADING_OPENERS, PURPOSE_OPENERS, SECTION_WORDS } from '../vocabulary/heading-words';
 import { isKnownFood } from './known-foods';
 import { readMeasure } from './read-measure';
 import { readWords, type Tokens } from './tokens';
+import { VAGUE_QUANTITIES } from '../vocabulary/amount-words';
+import { HEADING_OPENERS, PURPOSE_OPENERS, SECTION_WORDS } from '../vocabulary/heading-words';
 
 export const MAX_LABEL_TOKEN_COUNT = 8;
 
@@ -29,6 +29,13 @@ export function skipLabel(tokens: Tokens): number {
 
   const colonIndex = tokens.findIndex(({ kind }) => kind !== 'word');
   if (tokens[colonIndex]?.key !== ':' || readMeasure(tokens, 0)) return 0;
-  const isLabel = SECTION_WORDS.skipPhrase(tokens, 0) === colonIndex || startsIngredient(tokens, colonIndex + 1);
+  // In "Butter: 2 EL zum Braten" the text before the colon is the name.
+  const measure = readMeasure(tokens, colonIndex + 1);
+  const precedesMeasuredName =
+    measure && tokens[measure.endIndex]?.kind === 'word' && !isKnownFood(readWords(tokens, 0));
+  const isLabel =
+    precedesMeasuredName ||
+    SECTION_WORDS.skipPhrase(tokens, 0) === colonIndex ||
+    startsIngredient(tokens, colonIndex + 1);
   return isLabel ? colonIndex + 1 : 0;
 }

@@ -1,12 +1,12 @@
 import { convertUnit } from 'parse-ingredient';
 
 import { getUnitGroup, scaleQuantity, sumAmounts } from '../amounts';
-import { ADDITION_SIGNS, EQUIVALENCE_SIGNS, MULTIPLICATION_SIGNS, RANGE_SEPARATORS } from '../vocabulary/amount-words';
-import { CONTAINER_UNITS, EXACT_UNITS } from '../vocabulary/unit-words';
 import { isUnitPartOfName } from './known-foods';
 import type { AmountRange } from './line-state';
 import { readMeasure, readUnit, type AmountMatch } from './read-measure';
 import { getBracketContent, joinTokens, readWords, type Tokens } from './tokens';
+import { ADDITION_SIGNS, EQUIVALENCE_SIGNS, MULTIPLICATION_SIGNS, RANGE_SEPARATORS } from '../vocabulary/amount-words';
+import { CONTAINER_UNITS, EXACT_UNITS } from '../vocabulary/unit-words';
 
 /** Cuts that are bought by the piece even if the line gives their weight: "4 x 150g salmon fillets". */
 const PORTION_NOUN = /(?:fill?et|steak|schnitzel|kotelett|breast|chop|cutlet|thigh|shank|piece)s?\b/i;
@@ -18,10 +18,10 @@ function readEquivalent(tokens: Tokens, startIndex: number): { note: string; end
   const token = tokens[startIndex];
   if (token?.kind === 'bracketed') return { note: getBracketContent(token), endIndex: startIndex + 1 };
 
-  const measureIndex = EQUIVALENCE_SIGNS.skipPhrase(tokens, startIndex);
+  const measureIndex = EQUIVALENCE_SIGNS.skipPhrase(tokens, ADDITION_SIGNS.skipPhrase(tokens, startIndex));
   const measure = tokens[measureIndex]?.kind === 'number' ? readMeasure(tokens, measureIndex) : null;
   if (!measure?.amount.unit) return null;
-  const noteIndex = token?.kind === 'symbol' ? measureIndex : startIndex;
+  const noteIndex = token?.key === '/' ? measureIndex : startIndex;
   return { note: joinTokens(tokens, noteIndex, measure.endIndex), endIndex: measure.endIndex };
 }
 

@@ -1,5 +1,9 @@
 import { scaleQuantity } from '../amounts';
 import { MAX_QUANTITY } from '../ingredient';
+import { NO_AMOUNT, type AmountRange } from './line-state';
+import type { PhraseMatch } from './phrase-table';
+import { readQuantity } from './read-quantity';
+import { joinTokens, type Tokens } from './tokens';
 import { ARTICLES, NAME_CONNECTORS } from '../vocabulary/amount-words';
 import {
   CASE_SENSITIVE_UNITS,
@@ -9,10 +13,6 @@ import {
   VAGUE_UNITS,
   type UnitDefinition,
 } from '../vocabulary/unit-words';
-import { NO_AMOUNT, type AmountRange } from './line-state';
-import type { PhraseMatch } from './phrase-table';
-import { readQuantity } from './read-quantity';
-import { joinTokens, type Tokens } from './tokens';
 
 /** "gr." abbreviates "große" up to this quantity and "Gramm" above it. */
 const MAX_COUNT_OF_LARGE_ITEMS = 4;

@@ -1,9 +1,9 @@
 import { parseIngredient } from 'parse-ingredient';
 
-import { ADDITION_SIGNS, NUMBER_WORDS, RANGE_SEPARATORS } from '../vocabulary/amount-words';
-import { UNIT_WORDS } from '../vocabulary/unit-words';
 import type { PhraseMatch } from './phrase-table';
 import type { Tokens } from './tokens';
+import { ADDITION_SIGNS, NUMBER_WORDS, RANGE_SEPARATORS } from '../vocabulary/amount-words';
+import { UNIT_WORDS } from '../vocabulary/unit-words';
 
 const FRACTION = /^(?:\d ?[/⁄] ?\d{1,2}|[¼-¾⅐-⅞])$/;
 const INTEGER = /^\d+$/;

@@ -1,5 +1,6 @@
 import { identifyFood } from '@domain/foods/identify-food';
 
+import { readDescriptors, skipDescriptors } from './descriptors';
 import { isKnownFood, MAX_FOOD_WORD_COUNT } from '../parser/known-foods';
 import type { LineState } from '../parser/line-state';
 import { readMeasure } from '../parser/read-measure';
@@ -20,7 +21,6 @@ import {
   SEASONINGS,
 } from '../vocabulary/description-words';
 import { VAGUE_UNITS } from '../vocabulary/unit-words';
-import { readDescriptors, skipDescriptors } from './descriptors';
 
 const SEPARATOR_KEYS = new Set([',', ';', ':', '|', '=']);
 
@@ -47,9 +47,13 @@ function startsListedFood(tokens: Tokens, startIndex: number): boolean {
   return nounIndex < endIndex && isKnownFood(joinTokens(candidate, nounIndex, endIndex));
 }
 
+function offersChoice(tokens: Tokens): boolean {
+  return tokens.some(({ key }) => key === 'or' || key === 'oder');
+}
+
 /** After an amount a comma usually starts a note ("200 g Käse, Gouda"), except among seasonings or after "je". */
 function canListFoods({ tokens, amount, notes }: LineState): boolean {
-  if (tokens.some(({ key }) => key === 'or' || key === 'oder')) return false;
+  if (offersChoice(tokens)) return false;
   if (amount === null || VAGUE_UNITS.has(amount.unit) || SEASONINGS.matchPhrase(tokens, 0)) return true;
   return notes.some((note) => DISTRIBUTIVE_NOTE.test(note));
 }
@@ -79,7 +83,7 @@ function startsFurtherAmount(tokens: Tokens, index: number): boolean {
 
 /** "bubbly, active sourdough starter": only the words after the comma look like a food. */
 function followsUnknownAdjective(tokens: Tokens, index: number): boolean {
-  if (index !== 1 || tokens[index]?.key !== ',') return false;
+  if (index !== 1 || tokens[index]?.key !== ',' || offersChoice(tokens)) return false;
   const word = joinTokens(tokens, 0, index);
   return /^[a-z]/.test(word) && !identifyFood(word).aisle && identifyFood(readWords(tokens, index + 1)).aisle !== null;
 }

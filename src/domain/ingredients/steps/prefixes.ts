@@ -1,3 +1,4 @@
+import { skipDescriptors } from './descriptors';
 import { skipLabel } from '../parser/label';
 import { movePrefixToNotes, type LineState } from '../parser/line-state';
 import { readMeasure, readUnit, skipUnitModifiers } from '../parser/read-measure';
@@ -9,7 +10,6 @@ import {
   QUALIFIERS,
   VAGUE_QUANTITIES,
 } from '../vocabulary/amount-words';
-import { skipDescriptors } from './descriptors';
 
 /** "Für die Form: Butter", "Sauce: 2 EL Senf", "(optional) 1 egg", but not "Mehl: 200 g" */
 export function extractLabel(line: LineState): LineState {

@@ -31,7 +31,7 @@ export const ARTICLES = createPhraseSet('a | an | ein*');
 
 export const RANGE_SEPARATORS = createPhraseSet('- | ~ | to | - to | or | bis | oder');
 
-export const ADDITION_SIGNS = createPhraseSet('+ | & | and | plus | und');
+export const ADDITION_SIGNS = createPhraseSet('+ | & | and | plus | , plus | und');
 
 export const MULTIPLICATION_SIGNS = createPhraseSet('x | × | * | mal');
 

@@ -17,6 +17,7 @@ const PREPARATION_PHRASES = `
   washed | rinsed | scrubbed | cleaned | drained | undrained | strained | sifted | sieved | soaked | picked | removed
   beaten | whisked | whipped | separated | divided | melted | softened | thawed | defrosted | dissolved | packed
   cooked | boiled | hard-boiled | hard boiled | hard-cooked | soft-boiled | steamed | sautéed | brewed | leftover
+  scalded | sorted
   cooled | chilled | warmed | cold | ice-cold | ice cold | warm | lukewarm | tepid | boiling
   room temperature | room-temperature | room temp | freshly ground | freshly-ground | fresh ground | fresh-ground
   coarsely ground | finely ground | freshly cracked | fresh cracked | freshly milled | fresh squeezed | fresh-squeezed
@@ -72,6 +73,7 @@ export const NOTE_OPENERS = createPhraseSet(`
   to | for | from | plus | + | such as | like | e g | eg | preferably | ideally | optional | if | as needed | as required
   as desired | at room temperature | about | approx | approximately | weighing | see | i use | i used | of choice
   of your choice | or more | or less | or so | or to taste | or as needed | or other | or any | or similar
+  seeds removed | stems removed | stalks removed | skin removed | crusts removed | leaves picked | leaves only
   zum | zur | für | fürs | nach | je nach | n b | n belieben | z b | zb | ca | etwa | à | á | je | evtl | eventuell | ggf
   alternativ | ersatzweise | vorzugsweise | möglichst | am besten | bei bedarf | falls | wenn | siehe | als | davon
   am stück | aus der | aus dem | a d | o ä | oder mehr | größe | in scheiben | in würfel | in würfeln | in streifen

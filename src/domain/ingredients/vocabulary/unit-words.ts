@@ -1,9 +1,9 @@
 import { unitsOfMeasure } from 'parse-ingredient';
 
 import { UNITS, type Unit } from '../ingredient';
-import { createPhraseSet, createPhraseTable } from '../parser/phrase-table';
 import { SIZE_PHRASES } from './description-words';
 import { UNIT_LABELS } from './unit-labels';
+import { createPhraseSet, createPhraseTable } from '../parser/phrase-table';
 
 /** Spellings besides the printed labels and those that `parse-ingredient` lists. */
 const UNIT_SPELLINGS: Partial<Record<Unit, string>> = {
@@ -28,6 +28,7 @@ const UNIT_SPELLINGS: Partial<Record<Unit, string>> = {
   tub: 'container | containers | be | bch',
   pinch: 'pr',
   knife_tip: 'messerspitze | messerspitzen | messersp',
+  dash: 'spr',
   drop: 'tr',
   bunch: 'bundle | bundles | bd | bnd | bünde | bunde | bündel | sträußchen',
   handful: 'handfull | hand voll | hände voll',
@@ -100,7 +101,7 @@ export const UNIT_MODIFIERS = createPhraseSet(
 
 /** Words that count pieces as a unit does but have no unit of their own. They go to the note: "2 ears of corn". */
 export const PIECE_WORDS = createPhraseSet(`
-  each | portion | portions | portionen | batch | batches
+  each | portion | portions | portionen | batch | batches | recipe | nub | pod | pods
   piece | pieces | chunk | knob | knobs | length | lengths | ear | ears | loaf | loaves | strip | strips | link | links
   stück | stückchen | stich | klecks | knolle | knollen | laib | laibe | kolben | staude | stauden | streifen | beet`);
 
