@@ -19,3 +19,8 @@ export function splitIntoChunks<T>(items: readonly T[], chunkSize: number): T[][
 export function sumBy<T>(items: readonly T[], getValue: (item: T) => number): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
+
+/** Returns the first item with the largest value. */
+export function findMaxBy<T>(items: readonly T[], getValue: (item: T) => number): T | undefined {
+  return items.reduce<T | undefined>((best, item) => (!best || getValue(item) > getValue(best) ? item : best), undefined);
+}

@@ -7,10 +7,12 @@ export const FAILURE_CODES = [
   'unauthenticated',
   'forbidden',
   'invalid_input',
+  'text_too_long',
   'not_found',
   'rate_limited',
   'storage_write_failed',
   'storage_read_failed',
+  'update_required',
   'unexpected',
   // Account
   'invalid_credentials',
@@ -37,6 +39,7 @@ export const FAILURE_CODES = [
   'image_too_large',
   // Bulk import
   'file_too_large',
+  'document_too_large',
   'too_many_recipes',
   'archive_too_large',
   'archive_too_deep',

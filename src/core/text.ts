@@ -30,3 +30,9 @@ export function truncateText(text: string, maxLength: number): string {
   const prefix = text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '');
   return `${prefix.trimEnd()}…`;
 }
+
+/** Orders by code unit, which gives the same order on every device whatever its language. */
+export function compareText(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

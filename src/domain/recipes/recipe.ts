@@ -20,7 +20,7 @@ export const SOURCE_KINDS = ['web', 'scan', 'bulk', 'manual'] as const;
 export type SourceKind = (typeof SOURCE_KINDS)[number];
 
 export const servingsSchema = z.number().int().min(1).max(RECIPE_LIMITS.servings);
-const minutesSchema = z.number().int().min(0).max(RECIPE_LIMITS.minutes);
+export const minutesSchema = z.number().int().min(0).max(RECIPE_LIMITS.minutes);
 const nutrientSchema = z.number().min(0).nullable();
 
 /** Values per serving, exactly as the source gave them. They are never estimated. */

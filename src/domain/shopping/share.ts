@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
+import { compareText } from '@core/text';
 import { AISLES } from '@domain/ingredients/aisle';
-import { ingredientNameSchema, quantitySchema, unitSchema } from '@domain/ingredients/ingredient';
+import { ingredientNameSchema, MAX_INGREDIENT_TEXT_LENGTH, quantitySchema, unitSchema } from '@domain/ingredients/ingredient';
 import { RECIPE_LIMITS, servingsSchema } from '@domain/recipes/recipe';
+import type { SyncedDocument } from '@domain/sync/synced-document';
 
 const shareSourceSchema = z.object({
   recipe_id: z.string(),
@@ -22,6 +24,7 @@ export const shareFieldsSchema = z.object({
   name: ingredientNameSchema,
   quantity: quantitySchema.nullable(),
   unit: unitSchema.nullable(),
+  note: z.string().max(MAX_INGREDIENT_TEXT_LENGTH).nullable().default(null),
   /** The fallback for a food that neither the household's choices nor the dictionary know. */
   aisle: z.enum(AISLES),
   /** Null for a typed item. */
@@ -32,3 +35,31 @@ export const shareFieldsSchema = z.object({
   deleted: z.boolean().default(false),
 });
 export type ShareFields = z.infer<typeof shareFieldsSchema>;
+export type NewShareFields = Omit<ShareFields, 'cleared' | 'deleted'>;
+
+const MARK_PREFIX = 'mark_';
+export type MarkFields = Record<`${typeof MARK_PREFIX}${string}`, boolean | null>;
+
+export interface CheckMark {
+  userId: string;
+  isChecked: boolean;
+  markedAt: number;
+}
+
+export type Share = ShareFields & { id: string; marks: CheckMark[] };
+
+export function buildMarkField(userId: string, value: boolean | null): MarkFields {
+  return { [`${MARK_PREFIX}${userId}`]: value };
+}
+
+/** A mark's time is its field's stamp, so it is corrected for the device's clock like every other write. */
+export function readMarks({ fields, stamps }: SyncedDocument): CheckMark[] {
+  return Object.entries(stamps)
+    .filter(([name]) => name.startsWith(MARK_PREFIX) && typeof fields[name] === 'boolean')
+    .map(([name, stamp]) => ({
+      userId: name.slice(MARK_PREFIX.length),
+      isChecked: fields[name] === true,
+      markedAt: stamp.updated_at,
+    }))
+    .sort((first, second) => compareText(first.userId, second.userId));
+}

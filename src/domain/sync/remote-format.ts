@@ -1,4 +1,4 @@
-import type { Fields, SyncedDocument } from './synced-document';
+import { syncedDocumentSchema, type Fields, type SyncedDocument } from './synced-document';
 
 /** The `visible_until` of a document that is neither deleted nor cleared. */
 export const STILL_VISIBLE = Number.MAX_SAFE_INTEGER;
@@ -16,4 +16,10 @@ interface RemoteMetadata {
 /** Builds the flat Firestore representation of `document`. Every field must have an entry in `stamps`. */
 export function toRemoteData(document: SyncedDocument, metadata: RemoteMetadata): Fields {
   return { ...document.fields, ...metadata, stamps: document.stamps };
+}
+
+/** The inverse of `toRemoteData`. Returns undefined when the stamps are malformed. */
+export function fromRemoteData(data: Fields): SyncedDocument | undefined {
+  const { household_id, created_by, synced_at, visible_until, stamps, ...fields } = data;
+  return syncedDocumentSchema.safeParse({ fields, stamps }).data;
 }

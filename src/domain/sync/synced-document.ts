@@ -39,3 +39,7 @@ export function mergeDocuments(base: SyncedDocument | undefined, incoming: Synce
   }
   return merged;
 }
+
+export function getNewestStampTime(document: SyncedDocument | undefined): number {
+  return Math.max(0, ...Object.values(document?.stamps ?? {}).map((stamp) => stamp.updated_at));
+}
