@@ -32,6 +32,9 @@ const TABLES: [Aisle, string][] = [
   ['household', HOUSEHOLD],
 ];
 
+/** Matches the "(n)" of "zwiebel(n)", and captures the singular before it and the ending inside it. */
+const BRACKETED_PLURAL = /[([](?<=(\w+).)(\w+)[)\]]/g;
+
 export interface Food {
   key: string;
   aisle: Aisle;
@@ -67,11 +70,11 @@ function parseName(notation: string): FoodName {
 /** Returns the terms of each food in `locale`. One pass over all rows is several times faster than one per name. */
 function listTermsPerFood(locale: Locale): string[][] {
   const columns = listFoods().map((food) => food.columns[locale]);
-  const names = foldSpelling(columns.join(';'))
-    .replace(/, /g, '/')
-    .replace(/[ ,'&%-]/g, '')
-    .replace(/\b(\w+)[([](\w+)[)\]]/g, '$1/$1$2');
-  return toTerm(names)
+  const names = columns
+    .join(';')
+    .replaceAll(', ', '/')
+    .replace(/[ ,'&%-]/g, '');
+  return toTerm(foldSpelling(names).replace(BRACKETED_PLURAL, '/$1$2'))
     .split(';')
     .map((terms) => terms.split('/'));
 }

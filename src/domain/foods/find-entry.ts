@@ -1,5 +1,5 @@
 import { findEntryByTerm, type Entry } from './dictionary';
-import { inflectAdjective, toTerm } from './normalize-name';
+import { inflectAdjective, isAdjective, toTerm } from './normalize-name';
 
 const PLURAL_ENDINGS = ['s', 'n', 'e', 'es', 'en'];
 const ADJECTIVE_ENDINGS = ['e', 'er', 'es'];
@@ -17,20 +17,15 @@ function findSingularOrPlural(words: string[]): Entry | undefined {
   return entry;
 }
 
-function isAdjective(word: string): boolean {
-  return inflectAdjective(word, 'e') !== inflectAdjective(word, '');
-}
-
-/** Finds the food that all of `words` name: as written, then as a plural, then with "roten Zwiebel" reinflected. */
+/** Finds the food that all of `words` name: as written, as a plural, or with "Zwiebel rot" read as "rote Zwiebel". */
 export function findEntry(words: string[]): Entry | undefined {
   let entry = findSingularOrPlural(words);
-  if (entry || words.length < 2) return entry;
+  if (entry || words.length < 2 || !words.some(isAdjective)) return entry;
 
-  const adjectives = words.filter(isAdjective);
-  const nouns = words.filter((word) => !adjectives.includes(word));
-  if (adjectives.length === 0) return undefined;
+  const lastWord = words.at(-1) ?? '';
+  const orderedWords = isAdjective(lastWord) ? [lastWord, ...words.slice(0, -1)] : words;
   for (const ending of ADJECTIVE_ENDINGS) {
-    entry ??= findSingularOrPlural([...adjectives.map((word) => inflectAdjective(word, ending)), ...nouns]);
+    entry ??= findSingularOrPlural(orderedWords.map((word) => inflectAdjective(word, ending)));
   }
   return entry;
 }

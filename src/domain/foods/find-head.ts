@@ -3,7 +3,7 @@ import type { Aisle } from '@domain/ingredients/aisle';
 import { findEntryByTerm, type Entry } from './dictionary';
 import { findEntry } from './find-entry';
 import { toTerm } from './normalize-name';
-import { findConnector, findHeadWordAisle, findPieceWord } from './vocabulary/head-words';
+import { findConnector, findHeadWordAisle, findPartKind, type PartKind } from './vocabulary/head-words';
 
 const MIN_PREFIX_LENGTH = 3;
 /** Shorter food names end too many unrelated words: "ham" ends "Birmingham". */
@@ -31,12 +31,14 @@ function listSuffixes(word: string): string[] {
   return Array.from({ length: maxLength }, (_, index) => word.slice(index - maxLength));
 }
 
-/** Returns `words` without a final word or compound part such as "leaves" or "-scheiben", or null if there is none. */
-export function removePieceWord(words: string[]): string[] | null {
+/** Splits a final word or compound part such as "leaves" or "-scheiben" off `words`. */
+export function splitOffPart(words: string[]): { foodWords: string[]; kind: PartKind } | undefined {
   const lastWord = words.at(-1) ?? '';
-  const piece = [lastWord, ...listSuffixes(lastWord)].find(findPieceWord);
-  if (piece === undefined) return null;
-  return [...words.slice(0, -1), lastWord.slice(0, -piece.length)].filter((word) => word !== '');
+  for (const suffix of [lastWord, ...listSuffixes(lastWord)]) {
+    const kind = findPartKind(suffix);
+    if (kind) return { foodWords: [...words.slice(0, -1), lastWord.slice(0, -suffix.length)].filter(Boolean), kind };
+  }
+  return undefined;
 }
 
 /** Finds the longest known phrase, word or compound part at the end of `words`. */
@@ -58,8 +60,8 @@ export function findHead(words: string[]): Head | undefined {
   let head: Head | undefined;
   for (let end = connectorIndex === -1 ? words.length : connectorIndex; end > 0 && !head; end--) {
     const phrase = words.slice(0, end);
-    const wholeFood = removePieceWord(phrase);
-    head = (wholeFood && findFinalHead(wholeFood)) ?? findFinalHead(phrase);
+    const part = splitOffPart(phrase);
+    head = (part && findFinalHead(part.foodWords)) ?? findFinalHead(phrase);
   }
   return head ?? (connectorIndex === -1 ? undefined : findHead(words.slice(connectorIndex + 1)));
 }

@@ -4,15 +4,16 @@ import type { Aisle } from '@domain/ingredients/aisle';
 import type { Entry, Food } from './dictionary';
 import { findEntry } from './find-entry';
 import { findHead, type Head } from './find-head';
+import { memoize } from './memoize';
+import { isModifier, splitPhrases } from './modifiers';
 import { inflectAdjective, splitWords, stripPlural, toTerm } from './normalize-name';
 import { findFoodInForm, findForm, getAisleOfForm, getStatedForm, type Form } from './vocabulary/forms';
-import { isNeutralInAisle, isNeutralWord } from './vocabulary/neutral-words';
+import { isNeutralInAisle } from './vocabulary/neutral-words';
 
 /** No dictionary key starts with this character. */
 const UNKNOWN_KEY_PREFIX = '~';
 /** Bounds the searches that are quadratic in the number of words. */
 const MAX_WORD_COUNT = 12;
-const MAX_CACHE_SIZE = 5000;
 
 /** Folding turns "-öl" into "-ol", which also ends "Alkohol", so it is split off while the umlaut is still there. */
 const OIL_SUFFIX = /(?:ö|o\u0308|oe)l\b/gi;
@@ -28,36 +29,19 @@ export interface FoodMatch {
   statedForm?: Form;
 }
 
-const cache = new Map<string, FoodMatch>();
-
-export function isModifier(word: string): boolean {
-  return isNeutralWord(word) || findForm(word) !== undefined;
-}
-
-/** Like `splitWords`, but a modifier of several words, such as "aus der Dose", is one element. */
-export function splitPhrases(text: string): string[] {
-  const words = splitWords(text);
-  const phrases: string[] = [];
-  for (let start = 0; start < words.length;) {
-    const joinWords = (count: number) => words.slice(start, start + count).join('');
-    const wordCount = [3, 2].find((count) => start + count <= words.length && isModifier(joinWords(count))) ?? 1;
-    phrases.push(joinWords(wordCount));
-    start += wordCount;
-  }
-  return phrases;
-}
-
 /** Lists `words` with ever more modifiers removed from its ends, and last with all of them removed. */
 function listReductions(words: string[]): string[][] {
+  const unmodifiedWords = words.filter((word) => !isModifier(word));
+  if (unmodifiedWords.length === words.length) return [words];
   // "Stärke" and "Gehacktes" look like modifiers, so the last word is the main word if no other is.
-  const hasOnlyModifiers = words.every(isModifier);
-  const isMainWord = words.map((word, index) => (hasOnlyModifiers ? index === words.length - 1 : !isModifier(word)));
+  const mainWords = unmodifiedWords.length > 0 ? unmodifiedWords : words.slice(-1);
+
+  const isMainWord = words.map((word) => mainWords.includes(word));
   const reductions: string[][] = [];
   for (let start = 0; start <= isMainWord.indexOf(true); start++) {
     for (let end = words.length; end > isMainWord.lastIndexOf(true); end--) reductions.push(words.slice(start, end));
   }
-  reductions.sort((first, second) => second.length - first.length);
-  return [...reductions, words.filter((_, index) => isMainWord[index])];
+  return [...reductions.sort((first, second) => second.length - first.length), mainWords];
 }
 
 /** Finds the food that `words` name apart from their form and their neutral words. */
@@ -73,7 +57,10 @@ function findBaseEntry(words: string[]): { entry: Entry; form?: Form } | undefin
   return undefined;
 }
 
-function matchKnownFood(entry: Entry, form: Form | undefined): FoodMatch {
+function matchKnownFood(words: string[]): FoodMatch | undefined {
+  const base = findBaseEntry(words);
+  if (!base) return undefined;
+  const { entry, form } = base;
   const food = form ? findFoodInForm(entry.food, form) : entry.food;
   if (food) return { key: food.key, aisle: food.aisle, food, headEntry: entry };
   const aisle = guessAisle({ aisle: entry.food.aisle }, form);
@@ -99,21 +86,15 @@ function guessAisle(head: Head | undefined, form: Form | undefined): Aisle | nul
   return (head?.entry && findFoodInForm(head.entry.food, form)?.aisle) ?? getAisleOfForm(aisle, form);
 }
 
-function computeMatch(name: string): FoodMatch {
+/** Reads `name` against the dictionary. Memoized, because every change to a list identifies each of its rows again. */
+export const matchFood = memoize((name): FoodMatch => {
   const words = splitPhrases(name);
   const statedForm = getStatedForm(words);
-  const base = findBaseEntry(words);
-  const match = base ? matchKnownFood(base.entry, base.form) : matchUnknownFood(name, words, statedForm);
+  const match = matchKnownFood(words) ?? matchUnknownFood(name, words, statedForm);
   return { ...match, statedForm };
-}
+});
 
-/** Reads `name` against the dictionary. Memoized, because every change to a list identifies each of its rows again. */
-export function matchFood(name: string): FoodMatch {
-  let match = cache.get(name);
-  if (!match) {
-    if (cache.size >= MAX_CACHE_SIZE) cache.clear();
-    match = computeMatch(name);
-    cache.set(name, match);
-  }
-  return match;
+/** Returns the same as `matchFood(name).food`, without the cost of guessing the aisle of an unknown name. */
+export function findKnownFood(name: string): Food | undefined {
+  return matchKnownFood(splitPhrases(name))?.food;
 }

@@ -6,44 +6,57 @@ const SPELLING_VARIANTS = new Map([
   ['chilli', 'chili'],
   ['fillet', 'filet'],
   ['typ ', 'type '],
+  ['fest kochend', 'festkochend'],
+  ['mehlig kochend', 'mehligkochend'],
+  ['mozarella', 'mozzarella'],
+  ['mayonaise', 'mayonnaise'],
+  ['tumeric', 'turmeric'],
+  ['zuchini', 'zucchini'],
 ]);
 const SPELLING_VARIANT = new RegExp([...SPELLING_VARIANTS.keys()].join('|'), 'g');
 
 const PLURAL_MARK_OR_APOSTROPHE = /\((?:e[nrs]?|n|s|se)\)|\/(?:e[nr]?|n|s)\b|['’`´]/g;
+const FAT_CONTENT_SUFFIX = /% ?(?:fett|fat)\b/g;
 const ATTACHED_PREFIX = /\b(bio|dosen|tiefkue?hl)(?!t(?:e[mnrs]?)?\b)/g;
-const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
+/** Letters of any script, without the blocks of symbols and emoji. `\p{L}` would take milliseconds to compile. */
+const WORD = /[a-z0-9\u00c0-\u1fff\u3040-\ud7ff]+/g;
+const UMLAUT_DIGRAPH = /[aou]e+/g;
 
 const GERMAN_ADJECTIVE_STEMS = [
   'rot|grue?n|gelb|weiss|schwarz|braun|blau|bunt|hell|dunkl|sue?ss|saur|scharf|mittelscharf|edelsue?ss|rosenscharf',
   'mild|fein|grob|zart|glatt|kraus|jung|neu|dick|breit|fest|roh|ganz|mager|trocken|neutral|nativ|wild|vegan',
-  '\\w*ge\\w{2,}(?:t|en)|\\w{2,}(?:isch|ig|lich|frei|arm|los|iert|end)',
+  '\\w*ge\\w{2,}(?:t|en)|\\w{2,}(?:isch|ig|lich|frei|arm|los|iert|kochend)',
 ];
 const GERMAN_ADJECTIVE = new RegExp(`^(${GERMAN_ADJECTIVE_STEMS.join('|')})(?:e[mnrs]?)?$`);
 const MAX_ADJECTIVE_LENGTH = 24;
 
 /** "Eis", "Reis" and "Mais" are not plurals. */
-const PLURAL_ENDING = /(?:er|e|n|(?<![ae]i)s)$/;
+const PLURAL_ENDING = /(?:er|e|n|(?<![aeou]i)s)$/;
 const MIN_STEM_LENGTH = 3;
 
-/** Extends `foldText` to the words that have two common spellings. */
+/** Extends `foldText` to the words that are commonly spelled in two ways. */
 export function foldSpelling(text: string): string {
   return foldText(text).replace(SPELLING_VARIANT, (variant) => SPELLING_VARIANTS.get(variant) ?? variant);
 }
 
 /** Returns the folded words of `name`, without punctuation and plural marks such as "(n)". */
 export function splitWords(name: string): string[] {
-  return foldSpelling(name).replace(PLURAL_MARK_OR_APOSTROPHE, '').replace(ATTACHED_PREFIX, '$1 ').match(WORD) ?? [];
+  const text = foldSpelling(name).replace(PLURAL_MARK_OR_APOSTROPHE, '').replace(FAT_CONTENT_SUFFIX, '');
+  return text.replace(ATTACHED_PREFIX, '$1 ').match(WORD) ?? [];
 }
 
 /** Returns the lookup form of folded `words`, in which word breaks and "ae" for "ä" make no difference. */
 export function toTerm(...words: string[]): string {
-  return words.join('').replace(/([aou])e+/g, '$1');
+  return words.join('').replace(UMLAUT_DIGRAPH, (digraph) => digraph.charAt(0));
+}
+
+export function isAdjective(word: string): boolean {
+  return word.length <= MAX_ADJECTIVE_LENGTH && GERMAN_ADJECTIVE.test(word);
 }
 
 /** Replaces the ending of `word` if it is a German adjective, and returns any other word unchanged. */
 export function inflectAdjective(word: string, ending: string): string {
-  const stem = word.length > MAX_ADJECTIVE_LENGTH ? undefined : GERMAN_ADJECTIVE.exec(word)?.[1];
-  return stem === undefined ? word : stem + ending;
+  return isAdjective(word) ? word.replace(GERMAN_ADJECTIVE, `$1${ending}`) : word;
 }
 
 /** Returns a stem that the regular German or English singular and plural of `term` have in common. */

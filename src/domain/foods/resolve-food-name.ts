@@ -1,10 +1,11 @@
 import type { Locale } from '@domain/account/locale';
 import type { Aisle } from '@domain/ingredients/aisle';
-import type { Ingredient, Unit } from '@domain/ingredients/ingredient';
+import { MAX_INGREDIENT_TEXT_LENGTH, type Ingredient, type Unit } from '@domain/ingredients/ingredient';
 
 import { findFoodByKey, getLabel, type Food } from './dictionary';
-import { removePieceWord } from './find-head';
-import { isModifier, matchFood, splitPhrases } from './match-food';
+import { splitOffPart } from './find-head';
+import { findKnownFood, matchFood } from './match-food';
+import { isModifier, splitPhrases } from './modifiers';
 import { splitWords } from './normalize-name';
 import { findAlternativeReading, type Measure } from './vocabulary/ambiguous-names';
 import { findFoodInForm, findForm, getStatedForm } from './vocabulary/forms';
@@ -16,7 +17,9 @@ type FoodLine = Pick<Ingredient, 'name' | 'unit' | 'note'> & Partial<Pick<Ingred
 const MAX_NOTE_PART_COUNT = 6;
 
 const RESTRICTION = /^(?:vegan|vegetarisch|vegetarian|(?:\w+[ -]free|\w+frei)|type? ?\d+)(?:e[rs]?)?$/i;
-const SEASONING_NOTE = /taste|garnish|sprinkl|dust|season|geschmack|belieben|bestreu|würzen|abschmecken/i;
+const POSTPOSED_VARIETY = /^(?:\d|typ|(?:in|im|mit|vom) )/i;
+const ALTERNATIVES_NOTE = /\b(?:or|oder|such as|like|etc)\b/i;
+const SEASONING_NOTE = /taste|garnish|topping|sprinkl|dust|season|geschmack|belieben|bestreu|würzen|abschmecken/i;
 const CUTTING_NOTE = /chopped|minced|grated|gehackt|gerieben|geschnitten|gewürfelt/i;
 /** "Parsley, washed, dried" is not dried parsley. */
 const WASHED_NOTE = /\bwashed|rinsed|gewaschen/i;
@@ -35,7 +38,9 @@ function renameFood(name: string, food: Food | undefined): string {
 }
 
 function splitNote(note: string | null): string[] {
-  return (note?.split(/[,;()]/, MAX_NOTE_PART_COUNT) ?? []).map((part) => part.trim()).filter((part) => part !== '');
+  return (note?.split(/,(?!\d)|[;()]/, MAX_NOTE_PART_COUNT) ?? [])
+    .map((part) => part.trim())
+    .filter((part) => part !== '');
 }
 
 function getMeasure({ quantity, unit, note }: FoodLine): Measure | null {
@@ -47,17 +52,27 @@ function getMeasure({ quantity, unit, note }: FoodLine): Measure | null {
 /** Moves a variety from the note into the name: "Zwiebel, rot", "Mehl (Type 550)", but not "tomatoes, chopped". */
 function applyVariety(name: string, notePart: string, unit: Unit | null): string {
   const { aisle } = matchFood(name);
-  const { food } = matchFood(`${notePart} ${name}`);
+  const isVariety = splitPhrases(notePart).some((word) => !findForm(word) && !isNeutralInAisle(word, aisle));
+  if (!isVariety && unit !== 'can') return name;
+
+  const food = findKnownFood(POSTPOSED_VARIETY.test(notePart) ? `${name} ${notePart}` : `${notePart} ${name}`);
   if (!food) return RESTRICTION.test(notePart) ? `${name} (${notePart})` : name;
-  const isPreparation = splitPhrases(notePart).every((word) => findForm(word) ?? isNeutralInAisle(word, aisle));
-  const isSoldPrepared = unit === 'can' && food.aisle === 'canned';
-  return isPreparation && !isSoldPrepared ? name : renameFood(name, food);
+  // In a can, a preparation is a variety too: "1 can tomatoes, chopped".
+  return isVariety || food.aisle === 'canned' ? renameFood(name, food) : name;
+}
+
+/** Keeps several varieties as written, because "3 Paprika (rot, gelb)" are not three red ones. */
+function resolveVarieties({ name, unit, note }: FoodLine): string {
+  if (ALTERNATIVES_NOTE.test(note ?? '')) return name;
+  const varieties = splitNote(note).filter((notePart) => applyVariety(name, notePart, unit) !== name);
+  if (varieties.length > 1) return `${name} (${varieties.join(', ')})`;
+  return varieties[0] === undefined ? name : applyVariety(name, varieties[0], unit);
 }
 
 /** "Spinat, TK" is frozen. A part that says more, such as "fresh or frozen", leaves the choice open. */
 function resolveByNote({ name, note }: FoodLine): string | undefined {
   for (const part of splitNote(note)) {
-    const words = splitPhrases(part);
+    const words = splitPhrases(part.replace(/^\d+/, ''));
     const form = words.every(isModifier) ? getStatedForm(words) : undefined;
     if (!form || (form === 'dried' && WASHED_NOTE.test(note ?? ''))) continue;
     const { food } = matchFood(name);
@@ -76,7 +91,7 @@ function resolveByContainer({ name, unit }: FoodLine): string | undefined {
   return `${name} (${CONTAINER_LABELS[unit][headEntry.locale]})`;
 }
 
-/** "1 sprig oregano" and "2 cm turmeric" are not from the spice rack. */
+/** "1 sprig oregano" and "2 cm turmeric" are fresh produce. */
 function resolveByFreshUnit({ name, unit }: FoodLine): string | undefined {
   const { food } = matchFood(name);
   if (food?.aisle !== 'spices' || !FRESH_UNITS.includes(unit)) return undefined;
@@ -92,26 +107,36 @@ function resolveAmbiguousName(line: FoodLine): string | undefined {
   return food?.aisle === 'spices' && CUTTING_NOTE.test(line.note ?? '') ? undefined : renameFood(line.name, food);
 }
 
-/** "1 cup basil leaves" is basil. Counted pieces keep their name, because "8 lemon wedges" are not 8 lemons. */
-function resolvePieces(line: FoodLine): string {
+/** "1 cup basil leaves" is basil. "8 lemon wedges" are not 8 lemons, and "radish leaves" are not radishes. */
+function resolvePart(line: FoodLine): string {
   if (matchFood(line.name).food || getMeasure(line) === 'count') return line.name;
-  const words = removePieceWord(splitWords(line.name));
-  return words ? renameFood(line.name, matchFood(words.join(' ')).food) : line.name;
+  const part = splitOffPart(splitWords(line.name));
+  const food = part && matchFood(part.foodWords.join(' ')).food;
+  if (!food) return line.name;
+
+  const { singular, bulk } = getLabel(food, 'en');
+  const isSoldByThePiece = bulk !== singular;
+  return part.kind === 'leaf' && isSoldByThePiece ? line.name : renameFood(line.name, food);
+}
+
+function applyRules(ingredient: FoodLine): string {
+  const name = resolveVarieties({ ...ingredient, name: resolvePart(ingredient) });
+  if (matchFood(ingredient.name).statedForm) return name;
+
+  const line = { ...ingredient, name };
+  // A part or a variety has already settled an ambiguous name: "thyme leaves" are fresh.
+  const mayBeAmbiguous = name === ingredient.name;
+  return (
+    resolveByNote(line) ??
+    resolveByContainer(line) ??
+    (mayBeAmbiguous ? resolveAmbiguousName(line) : undefined) ??
+    resolveByFreshUnit(line) ??
+    name
+  );
 }
 
 /** Returns a name that identifies the food without the rest of its line. This is `name` unless the line changes it. */
 export function resolveFoodName(ingredient: FoodLine): string {
-  let name = resolvePieces(ingredient);
-  for (const notePart of splitNote(ingredient.note)) name = applyVariety(name, notePart, ingredient.unit);
-  if (matchFood(ingredient.name).statedForm) return name;
-
-  const line = { ...ingredient, name };
-  const isRenamed = name !== ingredient.name;
-  return (
-    resolveByNote(line) ??
-    resolveByContainer(line) ??
-    (isRenamed ? undefined : resolveAmbiguousName(line)) ??
-    resolveByFreshUnit(line) ??
-    name
-  );
+  const name = applyRules(ingredient);
+  return name.length <= MAX_INGREDIENT_TEXT_LENGTH ? name : ingredient.name;
 }

@@ -5,6 +5,7 @@ canned_plum_tomato | Romatomaten aus der Dose | canned plum tomatoes, peeled plu
 chopped_tomatoes* | gehackte Tomaten, stückige Tomaten, Pizzatomaten, Tomatenstücke, Tomaten in Stücken, gestückelte Tomaten, Polpa | chopped tomatoes, diced tomatoes, petite diced tomatoes
 crushed_tomatoes | fein gehackte Dosentomaten | crushed tomatoes
 fire_roasted_tomatoes | geröstete Dosentomaten | fire-roasted tomatoes, fire-roasted diced tomatoes
+tomatoes_with_chilies | Dosentomaten mit Chili | diced tomatoes with green chiles, diced tomatoes with green chilies, Rotel, Rotel tomatoes
 san_marzano_tomatoes | San-Marzano-Tomaten | San Marzano tomatoes
 canned_cherry_tomato | Kirschtomaten aus der Dose | canned cherry tomatoes
 passata* | passierte Tomaten, Passata, Tomatenpassata, passierte Paradeiser | passata, tomato passata, strained tomatoes, sieved tomatoes
@@ -33,6 +34,7 @@ dried_tomato_in_oil | getrocknete Tomaten in Öl | sun-dried tomatoes in oil, oi
 # Pulses
 bean | Bohne(n) | bean(s)
 chickpea* | Kichererbse(n) | chickpea(s), garbanzo bean(s), garbanzos
+aquafaba | Aquafaba, Kichererbsenwasser | aquafaba
 kidney_bean* | Kidneybohne(n), rote Bohnen, rote Kidneybohnen | kidney bean(s), red kidney beans, red beans
 white_bean | weiße Bohne(n) | white bean(s)
 cannellini_bean | Cannellini-Bohne(n) | cannellini bean(s), white kidney beans, cannellini
@@ -72,7 +74,7 @@ pimento | Tomatenpaprika | pimento(s), pimiento(s)
 canned_green_chili | grüne Chilis aus der Dose | canned green chiles, diced green chiles, diced green chilies
 pickled_jalapeno | eingelegte Jalapeños | pickled jalapeños
 pickled_peperoni | eingelegte Peperoni | pepperoncini, pepperoncini peppers
-chipotle_in_adobo | Chipotles in Adobo | chipotles in adobo, chipotle(s), chipotle pepper(s), chipotle peppers in adobo sauce, chipotle pepper in adobo sauce, chipotle peppers in adobo, chipotle in adobo, chipotle chile(s)
+chipotle_in_adobo | Chipotles in Adobo | chipotles in adobo, chipotle(s), chipotle pepper(s), chipotle peppers in adobo sauce, chipotle pepper in adobo sauce, chipotle peppers in adobo, chipotle in adobo, chipotle chile(s), chipotles in adobo sauce, chipotle chiles in adobo
 pickle* | Gewürzgurke(n), Essiggurke(n), saure Gurke(n), eingelegte Gurke(n), Essiggurkerl | pickle(s), gherkin(s), pickled cucumber(s)
 dill_pickle | Dillgurke(n), Salzgurke(n) | dill pickle(s)
 cornichon | Cornichon(s) | cornichon(s)

@@ -8,8 +8,8 @@ duck_egg | Entenei(er) | duck egg(s)
 
 # Milk and its alternatives
 milk* | Milch, Kuhmilch, Frischmilch | milk, cow's milk, dairy milk
-whole_milk* | Vollmilch, Milch 3,5 % | whole milk, full-fat milk, full-cream milk
-low_fat_milk | fettarme Milch, Halbfettmilch, teilentrahmte Milch, Milch 1,5 % | low-fat milk, semi-skimmed milk, reduced-fat milk
+whole_milk* | Vollmilch, Milch 3,5 %, 3,5 % Milch | whole milk, full-fat milk, full-cream milk
+low_fat_milk | fettarme Milch, Halbfettmilch, teilentrahmte Milch, Milch 1,5 %, 1,5 % Milch | low-fat milk, semi-skimmed milk, reduced-fat milk, 2% milk
 skim_milk | Magermilch, entrahmte Milch | skim milk, skimmed milk, nonfat milk, fat-free milk
 long_life_milk | H-Milch, Haltbarmilch, haltbare Milch | long-life milk, UHT milk
 lactose_free_milk | laktosefreie Milch | lactose-free milk
@@ -33,7 +33,7 @@ coconut_drink | Kokosdrink | coconut drink, coconut milk beverage
 # Cream
 cream* | Sahne, Schlagsahne, süße Sahne, Schlagobers, Obers, Rahm, Vollrahm, Schlagrahm, Süßrahm | heavy cream, cream, whipping cream, heavy whipping cream, thickened cream
 double_cream | Crème double, Doppelrahm, Konditorsahne | double cream
-light_cream | Kochsahne, Halbrahm, Kochcreme, Sahne zum Kochen | light cream, single cream, cooking cream, pouring cream
+light_cream | Kochsahne, Halbrahm, Kochcreme, Sahne zum Kochen, Cremefine | light cream, single cream, cooking cream, pouring cream
 half_and_half | Kaffeesahne, Kaffeeobers, Kaffeerahm | half-and-half, half & half, coffee cream
 coffee_creamer | Kaffeeweißer | coffee creamer, creamer
 whipped_cream | Sprühsahne | whipped cream, squirty cream
@@ -57,6 +57,7 @@ vegan_butter | vegane Butter, pflanzliche Butter | vegan butter, plant-based but
 clarified_butter | Butterschmalz, Bratbutter, Butterreinfett, geklärte Butter | clarified butter
 ghee | Ghee | ghee
 margarine* | Margarine, Pflanzenmargarine | margarine
+rama | Rama | Rama
 lard | Schweineschmalz, Schmalz | lard
 
 # Yogurt, quark and desserts
@@ -64,6 +65,7 @@ yogurt* | Joghurt, Naturjoghurt, Jogurt, Joghurt natur, Joghurt nature | yogurt,
 whole_milk_yogurt | Vollmilchjoghurt | whole milk yogurt, full-fat yogurt, full-fat yoghurt, plain whole milk yogurt
 low_fat_yogurt | fettarmer Joghurt, Magerjoghurt, Magermilchjoghurt | low-fat yogurt, low-fat yoghurt, low-fat plain yogurt, plain low-fat yogurt
 greek_yogurt* | griechischer Joghurt, Joghurt griechischer Art | Greek yogurt, Greek yoghurt, Greek-style yogurt, Greek-style yoghurt
+nonfat_greek_yogurt | fettarmer griechischer Joghurt | nonfat Greek yogurt, fat-free Greek yogurt
 cream_yogurt | Sahnejoghurt, Rahmjoghurt | cream yogurt
 fruit_yogurt | Fruchtjoghurt[s] | fruit yogurt[s], fruit yoghurt
 vanilla_yogurt | Vanillejoghurt[s] | vanilla yogurt[s], vanilla yoghurt
@@ -75,7 +77,7 @@ skyr | Skyr | skyr
 labneh | Labneh | labneh
 quark* | Quark, Speisequark, Topfen | quark, curd cheese
 low_fat_quark* | Magerquark, Magertopfen, Speisequark Magerstufe, Quark Magerstufe, magerer Quark | low-fat quark
-cream_quark | Sahnequark, Rahmquark | full-fat quark
+cream_quark | Sahnequark, Rahmquark, Quark 40 %, Speisequark 40 % | full-fat quark
 herb_quark | Kräuterquark, Kräutertopfen | herb quark
 fromage_frais | Fromage frais | fromage frais, fromage blanc
 pudding | Pudding | pudding
@@ -88,13 +90,16 @@ red_berry_compote | rote Grütze | red berry compote
 # Fresh and soft cheese
 cream_cheese* | Frischkäse, Doppelrahmfrischkäse, Frischkäse Doppelrahmstufe, Frischkäse natur | cream cheese, soft cheese, full-fat cream cheese, full-fat soft cheese
 light_cream_cheese | fettarmer Frischkäse, Frischkäse light | light cream cheese, low-fat cream cheese, reduced-fat cream cheese
+philadelphia | Philadelphia | Philadelphia, Philadelphia cream cheese
+boursin | Boursin | Boursin
 herb_cream_cheese | Kräuterfrischkäse | herb cream cheese
 vegan_cream_cheese | veganer Frischkäse | vegan cream cheese
 cottage_cheese | Hüttenkäse, körniger Frischkäse | cottage cheese
 ricotta | Ricotta | ricotta, ricotta cheese
 mascarpone | Mascarpone | mascarpone, mascarpone cheese
 mozzarella* | Mozzarella, Mozzarellakugel(n) | mozzarella, mozzarella cheese
-buffalo_mozzarella | Büffelmozzarella | buffalo mozzarella
+fior_di_latte | Fior di Latte | fior di latte
+buffalo_mozzarella | Büffelmozzarella, Mozzarella di Bufala | buffalo mozzarella
 mini_mozzarella | Mini-Mozzarella, Mozzarellabällchen, Mini-Mozzarellakugeln, Mozzarelline | mozzarella pearls, bocconcini, mini mozzarella balls
 shredded_mozzarella | geriebener Mozzarella | shredded mozzarella, shredded mozzarella cheese, grated mozzarella, grated mozzarella cheese
 burrata | Burrata | burrata, burrata cheese
@@ -159,6 +164,10 @@ fontina | Fontina | fontina, fontina cheese
 asiago | Asiago | Asiago, Asiago cheese
 manchego | Manchego | Manchego, Manchego cheese
 havarti | Havarti | Havarti, Havarti cheese
+muenster | Munsterkäse | Muenster, Muenster cheese
+jarlsberg | Jarlsberg | Jarlsberg
+leerdammer | Leerdammer | Leerdammer
+babybel | Babybel | Babybel
 string_cheese | Käsestick(s) | string cheese
 
 # Chilled dough, pasta, tofu and dips
@@ -186,6 +195,7 @@ silken_tofu | Seidentofu | silken tofu, soft tofu
 smoked_tofu | Räuchertofu, geräucherter Tofu | smoked tofu
 tempeh | Tempeh | tempeh
 seitan | Seitan | seitan
+quorn | Quorn | Quorn
 vegan_mince | veganes Hack, Veggie-Hack, veganes Hackfleisch, Sojahack | plant-based mince, vegan mince, vegan ground beef, soy crumbles
 vegetarian_sausage | vegetarische Würstchen, Veggie-Würstchen | vegetarian sausage(s), veggie sausage(s)
 veggie_burger | Veggie-Burger, Gemüsebratling(e) | veggie burger(s)
@@ -193,8 +203,10 @@ falafel | Falafel | falafel
 hummus | Hummus, Houmous | hummus, houmous
 tzatziki | Tzatziki, Zaziki, Tsatsiki | tzatziki, tzatziki sauce
 guacamole | Guacamole | guacamole
+pico_de_gallo | Pico de Gallo | pico de gallo
 obatzda | Obatzda, Obazda | Bavarian cheese spread
 coleslaw | Krautsalat | coleslaw, slaw
 potato_salad | Kartoffelsalat, Erdäpfelsalat | potato salad
 egg_salad | Eiersalat | egg salad
+pasta_salad | Nudelsalat | pasta salad
 `;

@@ -1,6 +1,6 @@
 export const DRINKS = `
 # Water and soft drinks
-tap_water | Wasser, Leitungswasser, Hahnenwasser, Eiswasser, Nudelwasser, Kochwasser, Nudelkochwasser, Pastawasser, Salzwasser | water, tap water, ice water, iced water, filtered water, boiled water, pasta water, cooking water, pasta cooking water, salted water
+tap_water | Wasser, Leitungswasser, Hahnenwasser, Eiswasser, Nudelwasser, Kochwasser, Nudelkochwasser, Pastawasser, Salzwasser | water, tap water, ice water, iced water, filtered water, boiled water, pasta water, cooking water, pasta cooking water, salted water, reserved pasta water
 mineral_water* | Mineralwasser | mineral water, bottled water
 sparkling_water* | Sprudelwasser, Sprudel, Selters, Sodawasser, Mineralwasser mit Kohlensäure, kohlensäurehaltiges Mineralwasser | sparkling water, soda water, club soda, seltzer, carbonated water, fizzy water, seltzer water
 still_water | stilles Wasser, stilles Mineralwasser | still water, spring water
@@ -17,8 +17,12 @@ soft_drink | Limonade[n], Limo, Softdrink(s), Brause | soft drink(s), soda, fizz
 lemonade | Zitronenlimonade | lemonade
 lemon_lime_soda | Zitronen-Limetten-Limonade | lemon-lime soda
 orange_soda | Orangenlimonade | orange soda, orangeade
+fanta | Fanta | Fanta
+sprite | Sprite | Sprite
+seven_up | 7UP | 7UP
 iced_tea | Eistee | iced tea, ice tea
 energy_drink | Energydrink(s) | energy drink(s)
+red_bull | Red Bull | Red Bull
 sports_drink | Sportgetränk(e), Isodrink(s) | sports drink(s)
 kombucha | Kombucha | kombucha
 mate | Mate | yerba mate

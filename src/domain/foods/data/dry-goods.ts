@@ -1,7 +1,7 @@
 export const DRY_GOODS = `
 # Flour and starch
-flour* | Mehl, Weizenmehl, Weißmehl, glattes Mehl, Mehl Type 405, Weizenmehl Type 405, 405er Mehl | flour, all-purpose flour, plain flour, white flour, wheat flour, plain white flour, AP flour, all-purpose white flour
-flour_550 | Weizenmehl Type 550, Mehl Type 550, 550er Mehl | type 550 flour
+flour* | Mehl, Weizenmehl, Weißmehl, glattes Mehl, Mehl Type 405, Weizenmehl Type 405, 405er Mehl, Mehl 405, Weizenmehl 405 | flour, all-purpose flour, plain flour, white flour, wheat flour, plain white flour, AP flour, all-purpose white flour
+flour_550 | Weizenmehl Type 550, Mehl Type 550, 550er Mehl, Mehl 550, Weizenmehl 550 | type 550 flour
 flour_1050 | Weizenmehl Type 1050, Mehl Type 1050, Ruchmehl | type 1050 flour
 flour_00 | Pizzamehl, Mehl Type 00, Weizenmehl Type 00, Mehl Tipo 00, Weizenmehl Tipo 00 | 00 flour, pizza flour, tipo 00 flour, pasta flour
 bread_flour | Brotmehl, Manitobamehl | bread flour, strong flour, strong white flour, strong white bread flour, strong bread flour, white bread flour
@@ -10,7 +10,7 @@ pastry_flour | Gebäckmehl | pastry flour
 self_rising_flour | Mehl mit Backtriebmittel | self-rising flour, self-raising flour
 coarse_flour | griffiges Mehl, doppelgriffiges Mehl, Spätzlemehl, Instantmehl | instant flour
 whole_wheat_flour | Vollkornmehl, Weizenvollkornmehl, Vollkornweizenmehl | whole wheat flour, wholemeal flour, whole grain flour, wholemeal plain flour
-spelt_flour | Dinkelmehl, Dinkelmehl Type 630, helles Dinkelmehl | spelt flour, white spelt flour
+spelt_flour | Dinkelmehl, Dinkelmehl Type 630, helles Dinkelmehl, Dinkelmehl 630 | spelt flour, white spelt flour
 whole_spelt_flour | Dinkelvollkornmehl, Vollkorndinkelmehl | whole spelt flour, wholemeal spelt flour
 rye_flour | Roggenmehl | rye flour
 whole_rye_flour | Roggenvollkornmehl | whole rye flour, dark rye flour
@@ -25,7 +25,7 @@ soy_flour | Sojamehl | soy flour
 gluten_free_flour | glutenfreies Mehl, glutenfreie Mehlmischung | gluten-free flour, gluten-free flour blend, gluten-free all-purpose flour, gluten-free plain flour
 cornmeal | Maismehl | cornmeal, yellow cornmeal, maize flour
 masa_harina | Masa Harina | masa harina
-cornstarch* | Speisestärke, Maisstärke, Stärke, Stärkemehl, Maizena | cornstarch, cornflour
+cornstarch* | Speisestärke, Maisstärke, Stärke, Stärkemehl, Maizena, Mondamin | cornstarch, cornflour
 potato_starch | Kartoffelstärke, Kartoffelmehl | potato starch, potato flour
 tapioca_starch | Tapiokastärke, Tapiokamehl | tapioca starch, tapioca flour
 tapioca_pearls | Tapiokaperlen, Sago | tapioca pearls, tapioca
@@ -52,10 +52,12 @@ cane_sugar | Rohrzucker | cane sugar
 raw_sugar | Rohrohrzucker, Rohzucker, Demerarazucker | demerara sugar, raw sugar, turbinado sugar, raw cane sugar
 muscovado_sugar | Muscovadozucker, Vollrohrzucker | muscovado sugar
 powdered_sugar* | Puderzucker, Staubzucker | powdered sugar, icing sugar, confectioners' sugar, confectioner sugar
-vanilla_sugar* | Vanillezucker, Vanillinzucker, Bourbon-Vanillezucker | vanilla sugar
+vanilla_sugar* | Vanillezucker, Vanillinzucker | vanilla sugar
+bourbon_vanilla_sugar | Bourbon-Vanillezucker | Bourbon vanilla sugar
 cinnamon_sugar | Zimtzucker | cinnamon sugar
 coconut_sugar | Kokosblütenzucker, Kokoszucker | coconut sugar
 palm_sugar | Palmzucker | palm sugar
+jaggery | Jaggery | jaggery
 jam_sugar | Gelierzucker | jam sugar, gelling sugar
 pearl_sugar | Hagelzucker | pearl sugar
 rock_sugar | Kandiszucker, Kandis | rock sugar
@@ -71,7 +73,8 @@ agave_syrup | Agavendicksaft, Agavensirup | agave syrup, agave nectar, agave
 golden_syrup | heller Sirup | golden syrup
 corn_syrup | Maissirup | corn syrup, light corn syrup
 glucose_syrup | Glukosesirup | glucose syrup, liquid glucose
-molasses | Melasse | molasses, black treacle, treacle
+molasses | Melasse | molasses
+black_treacle | dunkler Sirup | black treacle, treacle
 beet_syrup | Zuckerrübensirup, Rübenkraut, Rübensirup | sugar beet syrup
 rice_syrup | Reissirup | rice syrup, brown rice syrup
 date_syrup | Dattelsirup | date syrup
@@ -92,8 +95,8 @@ malt_powder | Backmalz | diastatic malt powder
 bakers_ammonia | Hirschhornsalz | baker's ammonia
 potash | Pottasche | potash
 citric_acid | Zitronensäure | citric acid
-gelatin | Gelatine | gelatin, unflavored gelatin
-leaf_gelatin | Blattgelatine, Gelatineblätter, weiße Gelatine | leaf gelatin, leaf gelatine, gelatine leaf/gelatine leaves, gelatin sheet(s)
+gelatin | Gelatine | gelatin, unflavored gelatin, gelatine
+leaf_gelatin | Blattgelatine, Gelatineblätter, weiße Gelatine | leaf gelatin, leaf gelatine, gelatine leaf/gelatine leaves, gelatin sheet(s), gelatine sheet(s)
 ground_gelatin | gemahlene Gelatine, Gelatinepulver | powdered gelatin, powdered gelatine, gelatin powder
 agar | Agar-Agar, Agartine | agar, agar powder
 pectin | Pektin | pectin
@@ -104,14 +107,19 @@ psyllium_husk | Flohsamenschalen | psyllium husk, psyllium
 cream_stabilizer | Sahnesteif, Sahnefestiger, Rahmhalter | whipped cream stabilizer
 cake_glaze | Tortenguss | cake glaze
 sauce_thickener | Saucenbinder | sauce thickener
+roux | Mehlschwitze | roux
 pudding_mix | Puddingpulver | pudding mix
 vanilla_pudding_mix | Vanillepuddingpulver, Puddingpulver Vanille, Puddingpulver Vanillegeschmack | vanilla pudding mix, custard powder
+instant_vanilla_pudding | Instant-Vanillepudding | instant vanilla pudding mix, instant vanilla pudding
 chocolate_pudding_mix | Schokoladenpuddingpulver, Schokopuddingpulver | chocolate pudding mix
 jelly_mix | Götterspeise, Wackelpudding | gelatin dessert mix, Jell-O
 cake_mix | Backmischung[en] | cake mix[es]
 pancake_mix | Pfannkuchenmischung | pancake mix
+bisquick | Bisquick | Bisquick
 milk_powder | Milchpulver | milk powder, powdered milk, dry milk, dried milk
 protein_powder | Proteinpulver, Eiweißpulver | protein powder
+collagen_powder | Kollagenpulver | collagen peptides, collagen powder
+spirulina | Spirulina | spirulina
 vanilla_extract | Vanilleextrakt, Vanilleessenz | vanilla extract, vanilla essence, vanilla
 vanilla_flavoring | Vanillearoma | vanilla flavoring
 vanilla_paste | Vanillepaste | vanilla bean paste, vanilla paste
@@ -155,6 +163,8 @@ dark_couverture | Zartbitterkuvertüre, dunkle Kuvertüre | dark couverture
 milk_couverture | Vollmilchkuvertüre | milk couverture
 white_couverture | weiße Kuvertüre | white couverture
 chocolate_chips | Schokotropfen, Schokotröpfchen, Schokodrops, Schokoladentropfen | chocolate chips
+mini_chocolate_chips | Mini-Schokotropfen | mini chocolate chips
+chocolate_chunks | Schokostückchen, Schoko-Chunks, Schokoladenstückchen | chocolate chunks
 dark_chocolate_chips | Zartbitter-Schokotropfen | dark chocolate chips, bittersweet chocolate chips
 semisweet_chocolate_chips | Halbbitter-Schokotropfen | semisweet chocolate chips
 milk_chocolate_chips | Vollmilch-Schokotropfen | milk chocolate chips
@@ -187,6 +197,8 @@ brazil_nut | Paranuss/Paranüsse | Brazil nut(s)
 pine_nut | Pinienkern(e), Pignoli | pine nut(s), pine kernel(s)
 nut_brittle | Krokant, Haselnusskrokant | nut brittle
 coconut | Kokosraspel, Kokosflocken, Kokosette, geraspelte Kokosnuss | shredded coconut, desiccated coconut, coconut
+unsweetened_coconut | ungesüßte Kokosraspel | unsweetened shredded coconut, unsweetened coconut, unsweetened desiccated coconut
+sweetened_coconut | gesüßte Kokosraspel | sweetened shredded coconut, sweetened coconut, sweetened flaked coconut
 coconut_flakes | Kokoschips | coconut flakes, flaked coconut, coconut chips
 sunflower_seeds | Sonnenblumenkerne | sunflower seed(s)
 pumpkin_seeds | Kürbiskerne | pumpkin seed(s), pepitas
@@ -222,7 +234,7 @@ dried_apricot | getrocknete Aprikose(n), Softaprikose(n) | dried apricot(s)
 dried_fig | getrocknete Feige(n) | dried fig(s)
 dried_cranberry | getrocknete Cranberrys | dried cranberries, craisins
 dried_cherry | getrocknete Kirschen | dried cherries
-dried_apple | getrocknete Apfelringe | dried apple(s)
+dried_apple | getrocknete Apfelringe, Apfelringe | dried apple(s)
 dried_mango | getrocknete Mango | dried mango
 banana_chips | Bananenchips | banana chips
 goji_berry | Gojibeere(n) | goji berry/goji berries
@@ -246,6 +258,7 @@ gluten_free_pasta | glutenfreie Nudeln | gluten-free pasta
 spaghetti* | Spaghetti, Spagetti | spaghetti, spaghetti pasta, spaghetti noodles
 whole_wheat_spaghetti | Vollkornspaghetti | whole wheat spaghetti, wholemeal spaghetti
 capellini | Capellini | angel hair pasta, angel hair
+spaghettini | Spaghettini | spaghettini, thin spaghetti
 linguine | Linguine | linguine, linguini, linguine pasta
 bucatini | Bucatini | bucatini
 tagliatelle | Bandnudeln, Tagliatelle | tagliatelle, tagliatelle pasta
@@ -256,12 +269,17 @@ rigatoni | Rigatoni | rigatoni, rigatoni pasta
 ziti | Ziti | ziti, ziti pasta
 fusilli | Fusilli, Spirelli, Spiralnudeln | fusilli, rotini, fusilli pasta, rotini pasta
 farfalle | Farfalle, Schmetterlingsnudeln | farfalle, bow tie pasta, farfalle pasta
+cavatappi | Cavatappi | cavatappi
+gemelli | Gemelli | gemelli
+trofie | Trofie | trofie
+tortiglioni | Tortiglioni | tortiglioni
+pasta_squares | Fleckerl | pasta squares
 macaroni | Makkaroni, Maccheroni | macaroni, macaroni pasta
 elbow_macaroni | Hörnchennudeln, Hörnli, Gabelspaghetti | elbow macaroni, elbow pasta
 pasta_shells | Muschelnudeln, Conchiglie | pasta shells, shell pasta
 orecchiette | Orecchiette | orecchiette, orecchiette pasta
 ditalini | Ditalini | ditalini, ditalini pasta
-orzo | Orzo, Kritharaki, Risoni | orzo, orzo pasta
+orzo | Orzo, Kritharaki, Risoni, Kritharaki-Nudeln | orzo, orzo pasta
 lasagna_sheet | Lasagneplatte(n), Lasagneblatt/Lasagneblätter, Lasagnenudeln | lasagna sheet(s), lasagne sheet(s), lasagna noodle(s), lasagne, lasagna
 cannelloni | Cannelloni | cannelloni, manicotti
 soup_noodles | Suppennudeln, Fadennudeln | vermicelli, soup noodles
@@ -316,6 +334,8 @@ muesli* | Müsli, Müesli | muesli
 granola | Knuspermüsli, Granola | granola
 cereal* | Frühstücksflocken, Cerealien | cereal, breakfast cereal
 cornflakes | Cornflakes | cornflakes
+weetabix | Weetabix | Weetabix
+cheerios | Cheerios | Cheerios
 puffed_rice | Puffreis | puffed rice, crispy rice cereal, Rice Krispies
 lentil | Linse(n) | lentil(s)
 red_lentil* | rote Linsen | red lentils, red split lentils, split red lentils
@@ -339,7 +359,7 @@ bread_dumpling | Semmelknödel | bread dumpling(s)
 
 # Oil and vinegar
 oil* | Öl, Speiseöl | oil, cooking oil
-vegetable_oil* | Pflanzenöl, neutrales Öl, neutrales Pflanzenöl, geschmacksneutrales Öl, neutrales Speiseöl | vegetable oil, neutral oil, neutral cooking oil, flavourless oil, neutral-flavored oil
+vegetable_oil* | Pflanzenöl, neutrales Öl, neutrales Pflanzenöl, geschmacksneutrales Öl, neutrales Speiseöl | vegetable oil, neutral oil, neutral cooking oil, flavourless oil, neutral-flavored oil, veg oil
 olive_oil* | Olivenöl | olive oil
 extra_virgin_olive_oil | natives Olivenöl extra, Olivenöl extra vergine, natives Olivenöl, Olivenöl nativ extra, kaltgepresstes Olivenöl | extra-virgin olive oil, virgin olive oil, EVOO
 sunflower_oil* | Sonnenblumenöl | sunflower oil
@@ -360,8 +380,9 @@ truffle_oil | Trüffelöl | truffle oil
 chili_oil | Chiliöl | chili oil, chilli oil, chile oil
 frying_oil | Bratöl, Frittieröl | frying oil
 cooking_fat | Fett, Bratfett | cooking fat, fat
-shortening | Pflanzenfett, Plattenfett, Frittierfett | shortening, vegetable shortening
+shortening | Pflanzenfett, Plattenfett, Frittierfett, Palmin | shortening, vegetable shortening, Crisco
 cooking_spray | Backtrennspray, Ölspray, Backspray | cooking spray, nonstick cooking spray, nonstick spray, oil spray, spray oil, baking spray
+olive_oil_spray | Olivenölspray | olive oil spray, olive oil cooking spray
 vinegar* | Essig | vinegar
 white_vinegar | Branntweinessig, Tafelessig, weißer Essig | white vinegar, distilled white vinegar, distilled vinegar, white distilled vinegar
 wine_vinegar | Weinessig | wine vinegar
@@ -373,7 +394,9 @@ balsamic_vinegar* | Balsamico, Balsamicoessig, Aceto balsamico, Balsamessig, dun
 white_balsamic_vinegar | weißer Balsamico, Balsamico bianco, heller Balsamico, weißer Balsamicoessig, heller Balsamicoessig, Condimento bianco, Aceto balsamico bianco | white balsamic vinegar
 balsamic_glaze | Balsamicocreme, Crema di Balsamico | balsamic glaze, balsamic reduction
 rice_vinegar | Reisessig | rice vinegar, rice wine vinegar, unseasoned rice vinegar
+seasoned_rice_vinegar | Sushi-Essig | seasoned rice vinegar, sushi vinegar
 sherry_vinegar | Sherryessig | sherry vinegar
+champagne_vinegar | Champagneressig | champagne vinegar
 malt_vinegar | Malzessig | malt vinegar
 herb_vinegar | Kräuteressig | herb vinegar
 raspberry_vinegar | Himbeeressig | raspberry vinegar
@@ -382,9 +405,11 @@ vinegar_essence | Essigessenz | vinegar essence
 # Stock
 stock | Brühe, Bouillon, klare Brühe | stock, broth
 vegetable_stock* | Gemüsebrühe, Gemüsebouillon, klare Gemüsebrühe | vegetable stock, vegetable broth, veggie broth, veg stock, veggie stock
+low_sodium_vegetable_stock | salzarme Gemüsebrühe | low-sodium vegetable stock, low-sodium vegetable broth
 chicken_stock* | Hühnerbrühe, Geflügelbrühe, Hühnerbouillon | chicken stock, chicken broth
 low_sodium_chicken_stock | salzarme Hühnerbrühe | low-sodium chicken stock, low-sodium chicken broth, reduced-sodium chicken broth, low-salt chicken stock, low-salt chicken broth
 beef_stock | Rinderbrühe, Fleischbrühe, Rindsuppe, Rindsbouillon, Rindfleischbrühe, Fleischbouillon | beef stock, beef broth
+low_sodium_beef_stock | salzarme Rinderbrühe | low-sodium beef stock, low-sodium beef broth
 fish_stock | Fischfond, Fischbrühe | fish stock, fish broth, seafood stock
 veal_stock | Kalbsfond | veal stock
 lamb_stock | Lammfond | lamb stock
@@ -407,6 +432,7 @@ cookie* | Keks(e), Plätzchen, Guetzli | cookie(s), biscuit(s)
 butter_cookie | Butterkeks(e) | butter cookie(s), butter biscuit(s), petit beurre
 digestive_biscuit | Vollkornkeks(e) | digestive biscuit(s), digestive(s)
 graham_cracker | Graham-Cracker | graham cracker(s)
+graham_cracker_crumbs | Graham-Cracker-Brösel | graham cracker crumbs
 sandwich_cookie | Oreo-Keks(e) | Oreo cookie(s), Oreo(s)
 ladyfinger | Löffelbiskuit(s), Biskotte(n) | ladyfinger(s), sponge finger(s), savoiardi
 amaretti | Amaretti, Amarettini | amaretti, amaretti biscuits, amaretti cookies
@@ -426,6 +452,8 @@ breadstick | Grissini | breadstick(s)
 matzo | Matze(n) | matzo, matzah
 poppadom | Papadam(s) | poppadom(s), papadum(s)
 taco_shell | Taco-Schale(n) | taco shell(s), taco(s)
+tostada | Tostada(s) | tostada(s)
+crostini | Crostini | crostini
 potato_chips* | Chips, Kartoffelchips | chips, potato chips, crisps
 tortilla_chips | Tortillachips, Nachos | tortilla chips, corn chips
 pretzel | Salzbrezel(n) | pretzel(s), mini pretzel(s)
@@ -436,13 +464,17 @@ popcorn_kernels | Popcornmais | popcorn kernels, popping corn
 granola_bar | Müsliriegel | granola bar(s), cereal bar(s), muesli bar(s)
 protein_bar | Proteinriegel, Eiweißriegel | protein bar(s)
 candy_bar | Schokoriegel | candy bar(s)
+chocolate_egg | Schokoei(er), Schokoladenei(er) | chocolate egg(s)
 candy | Süßigkeiten, Süßes | candy, sweets
 hard_candy | Bonbon(s), Zuckerl | hard candy, boiled sweets
 gummy_bear | Gummibärchen, Fruchtgummi | gummy bear(s), gummies
+haribo | Haribo | Haribo
 licorice | Lakritz, Lakritze | licorice, liquorice
 marshmallow | Marshmallow(s), Mäusespeck | marshmallow(s)
 mini_marshmallow | Mini-Marshmallow(s) | mini marshmallow(s), miniature marshmallow(s)
 chocolate_lentils | Schokolinsen | candy-coated chocolates
+m_and_ms | M&M's | M&M's
+smarties | Smarties | Smarties
 praline | Praline(n) | praline(s)
 toffee | Karamellbonbon(s) | toffee(s), caramels
 chewing_gum | Kaugummi[s] | chewing gum, gum

@@ -35,6 +35,7 @@ croquette | Krokette(n) | croquette(s)
 hash_brown | Rösti, Röstiecken | hash brown(s), hash brown potatoes
 tater_tots | Mini-Rösti | tater tots, potato gems
 potato_pancake | Kartoffelpuffer, Reibekuchen, Reiberdatschi | potato pancake(s), latke(s)
+onion_ring | TK-Zwiebelringe | onion rings
 
 # Fish and meals
 fish_finger* | Fischstäbchen | fish stick(s), fish finger(s)

@@ -4,7 +4,7 @@ baking_paper* | Backpapier, Backtrennpapier | parchment paper, baking paper, bak
 wax_paper | Butterbrotpapier, Pergamentpapier, Wachspapier | wax paper, waxed paper, greaseproof paper
 aluminum_foil* | Alufolie, Aluminiumfolie | aluminum foil, aluminium foil, foil, tin foil, kitchen foil
 plastic_wrap* | Frischhaltefolie, Klarsichtfolie | plastic wrap, cling film, cling wrap
-paper_towel* | Küchenrolle[n], Küchenpapier, Küchenkrepp, Haushaltspapier, Haushaltpapier | paper towel(s), kitchen roll, kitchen paper
+paper_towel* | Küchenrolle[n], Küchenpapier, Küchenkrepp, Haushaltspapier, Haushaltpapier, Zewa | paper towel(s), kitchen roll, kitchen paper
 napkin | Serviette(n), Papierserviette(n) | napkin(s), paper napkin(s)
 freezer_bag | Gefrierbeutel, Tiefkühlbeutel, Gefriersackerl | freezer bag(s)
 zip_bag | Zip-Beutel, Frischhaltebeutel | zip-top bag(s), Ziploc bag(s), resealable bag(s)
@@ -46,6 +46,7 @@ microfiber_cloth | Mikrofasertuch/Mikrofasertücher | microfiber cloth(s), micro
 rubber_gloves | Gummihandschuhe, Putzhandschuhe | rubber gloves
 disposable_gloves | Einweghandschuhe, Einmalhandschuhe | disposable gloves
 trash_bag* | Müllbeutel, Mülltüte(n), Müllsack/Müllsäcke, Abfallsack, Kehrichtsack, Mistsackerl | trash bag(s), bin bag(s), garbage bag(s), bin liner(s), rubbish bag(s)
+recycling_bag | Gelber Sack/Gelbe Säcke | recycling bag(s)
 compost_bag | Biomüllbeutel, Biomülltüte(n), Kompostbeutel | compost bag(s), food waste bag(s)
 all_purpose_cleaner | Allzweckreiniger, Putzmittel, Universalreiniger | all-purpose cleaner, multi-surface cleaner
 glass_cleaner | Glasreiniger, Fensterreiniger | glass cleaner, window cleaner
@@ -55,6 +56,7 @@ floor_cleaner | Bodenreiniger | floor cleaner
 oven_cleaner | Backofenreiniger, Backofenspray | oven cleaner
 drain_cleaner | Rohrreiniger, Abflussreiniger | drain cleaner, drain unblocker
 scouring_cream | Scheuermilch | scouring cream, cream cleaner
+scouring_powder | Scheuerpulver | scouring powder
 cleaning_vinegar | Essigreiniger | cleaning vinegar
 descaler | Entkalker | descaler, limescale remover
 bleach | Bleichmittel, Chlorreiniger | bleach
@@ -102,6 +104,7 @@ aftershave | Rasierwasser | aftershave
 body_lotion | Bodylotion, Körperlotion, Körpermilch | body lotion, lotion
 body_oil | Körperöl | body oil
 hand_cream | Handcreme | hand cream
+foot_cream | Fußcreme | foot cream
 face_cream | Gesichtscreme, Feuchtigkeitscreme, Hautcreme | face cream, moisturizer, moisturiser
 face_wash | Waschgel | face wash, cleanser
 makeup_remover | Make-up-Entferner, Mizellenwasser | makeup remover, micellar water
@@ -153,7 +156,7 @@ matches | Streichhölzer, Zündhölzer | matches
 lighter | Feuerzeug[e] | lighter[s]
 charcoal | Grillkohle, Holzkohle | charcoal
 firelighter | Grillanzünder, Kaminanzünder | firelighter(s), fire starter(s)
-wood_chips | Räucherchips | wood chips
+wood_chips | Räucherchips | wood chips, smoking chips, hickory chips
 adhesive_tape | Klebeband, Tesafilm, Tesa, Tixo | adhesive tape, tape, Sellotape, Scotch tape
 glue | Kleber, Klebstoff | glue
 wrapping_paper | Geschenkpapier | wrapping paper, gift wrap

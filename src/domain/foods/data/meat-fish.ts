@@ -4,19 +4,21 @@ chicken* | Hähnchen, Huhn/Hühner, Hühnchen, Hendl, Poulet, Hähnchenfleisch, 
 whole_chicken | ganzes Hähnchen, Brathähnchen, Brathuhn, Poularde(n) | whole chicken[s], roasting chicken
 boiling_chicken | Suppenhuhn | stewing hen[s], boiling fowl
 rotisserie_chicken | Grillhähnchen, Grillhendl | rotisserie chicken[s], roast chicken
-chicken_breast* | Hähnchenbrustfilet[s], Hähnchenbrust/Hähnchenbrüste, Hühnerbrust, Hühnerbrustfilet, Hähnchenfilet, Hühnerfilet, Hühnchenbrust, Pouletbrust, Pouletbrüstli, Hendlbrust | chicken breast(s), chicken breast fillet(s), chicken fillet(s), boneless skinless chicken breast(s), skinless boneless chicken breast(s), boneless chicken breast(s), skinless chicken breast(s), chicken breast half/chicken breast halves
+chicken_breast* | Hähnchenbrustfilet[s], Hähnchenbrust/Hähnchenbrüste, Hühnerbrust, Hühnerbrustfilet, Hähnchenfilet, Hühnerfilet, Hühnchenbrust, Pouletbrust, Pouletbrüstli, Hendlbrust, Pouletbrüstchen | chicken breast(s), chicken breast fillet(s), chicken fillet(s), boneless skinless chicken breast(s), skinless boneless chicken breast(s), boneless chicken breast(s), skinless chicken breast(s), chicken breast half/chicken breast halves
 chicken_tender | Hähncheninnenfilet(s), Hähnchen-Minifilet(s) | chicken tender(s), chicken tenderloin(s), chicken mini fillet(s)
 chicken_cutlet | Hähnchenschnitzel, Hühnerschnitzel, Pouletschnitzel | chicken cutlet(s), chicken escalope(s)
 chicken_strips | Hähnchengeschnetzeltes, Pouletgeschnetzeltes | chicken strips
 chicken_leg | Hähnchenschenkel, Hähnchenkeule(n), Hühnerkeule(n), Hühnerschenkel, Pouletschenkel | chicken leg(s), chicken leg quarter(s)
 chicken_thigh | Hähnchenoberkeule(n), Hähnchenoberschenkel | chicken thigh(s)
+bone_in_chicken_thigh | Hähnchenoberkeule mit Knochen/Hähnchenoberkeulen mit Knochen | bone-in chicken thigh(s), bone-in skin-on chicken thigh(s), skin-on bone-in chicken thigh(s)
 boneless_chicken_thigh | Hähnchenschenkelfilet(s), Pollo fino | boneless chicken thigh(s), boneless skinless chicken thigh(s), skinless boneless chicken thigh(s), chicken thigh fillet(s)
 chicken_drumstick | Hähnchenunterkeule(n), Hähnchenunterschenkel | chicken drumstick(s), drumstick(s)
 chicken_wing | Hähnchenflügel, Hühnerflügel, Pouletflügeli | chicken wing(s)
 chicken_liver | Hähnchenleber[n], Hühnerleber, Geflügelleber | chicken liver(s)
 ground_chicken | Hähnchenhackfleisch, Hähnchenhack, Geflügelhackfleisch, Geflügelhack | ground chicken, chicken mince, minced chicken
 cornish_hen | Stubenküken, Mistkratzerli | Cornish hen(s), Cornish game hen(s), poussin(s)
-turkey | Pute[n], Truthahn, Putenfleisch, Trute | turkey[s], turkey meat
+turkey | Putenfleisch, Pute, Truthahn, Trute | turkey, turkey meat
+whole_turkey | ganze Pute[n], ganzer Truthahn | whole turkey[s]
 turkey_breast | Putenbrust, Putenbrustfilet, Putenfilet, Trutenbrust | turkey breast[s]
 turkey_cutlet | Putenschnitzel, Putensteak(s) | turkey cutlet(s), turkey steak(s), turkey escalope(s)
 turkey_strips | Putengeschnetzeltes | turkey strips
@@ -25,6 +27,7 @@ ground_turkey | Putenhackfleisch, Putenhack | ground turkey, turkey mince, mince
 duck | Ente[n] | duck[s]
 duck_breast | Entenbrustfilet[s], Entenbrust/Entenbrüste | duck breast(s)
 duck_leg | Entenkeule(n) | duck leg(s)
+duck_confit | Entenconfit, Confit de Canard | duck confit
 duck_fat | Entenschmalz, Entenfett | duck fat
 goose | Gans | goose
 goose_leg | Gänsekeule(n) | goose leg(s)
@@ -34,12 +37,13 @@ quail | Wachtel(n) | quail[s]
 guinea_fowl | Perlhuhn | guinea fowl
 pheasant | Fasan[e] | pheasant[s]
 partridge | Rebhuhn/Rebhühner | partridge(s)
+grouse | Moorhuhn/Moorhühner | grouse
 
 # Beef and veal
 meat | Fleisch | meat
 ground_meat* | Hackfleisch, Hack, Gehacktes, Faschiertes | ground meat, mince, minced meat
 mixed_ground_meat* | gemischtes Hackfleisch, gemischtes Hack, Hackfleisch halb und halb, gemischtes Faschiertes | ground beef and pork, beef and pork mince
-ground_beef* | Rinderhackfleisch, Rinderhack, Rindergehacktes, Rinderfaschiertes, Rindshackfleisch, Hackfleisch vom Rind | ground beef, beef mince, minced beef, hamburger meat, ground chuck
+ground_beef* | Rinderhackfleisch, Rinderhack, Rindergehacktes, Rinderfaschiertes, Rindshackfleisch, Hackfleisch vom Rind, Gehacktes vom Rind, gehacktes Rindfleisch | ground beef, beef mince, minced beef, hamburger meat, ground chuck
 lean_ground_beef | mageres Rinderhackfleisch, mageres Rinderhack, Tatar, Schabefleisch, Beefsteakhack | lean ground beef, lean beef mince, lean minced beef
 beef | Rindfleisch, Rind | beef
 stewing_beef | Rindergulasch, Rindsgulasch, Rindsragout | stewing beef, beef stew meat, stewing steak, braising steak, diced beef
@@ -73,6 +77,7 @@ marrow_bone | Markknochen | marrow bone(s)
 burger_patty | Burger-Patty(s), Patty(s) | burger patty/burger patties, hamburger patty/hamburger patties, beef patty/beef patties, burger(s)
 meatball | Hackbällchen, Fleischbällchen, Fleischklößchen, Köttbullar | meatball(s)
 rissole | Frikadelle(n), Bulette(n), Fleischpflanzerl, Fleischküchle, Fleischlaibchen | rissole(s)
+cevapcici | Cevapcici | cevapcici
 liver | Leber | liver
 beef_liver | Rinderleber | beef liver
 kidney | Niere(n) | kidney(s)
@@ -84,11 +89,11 @@ veal_chop | Kalbskotelett(s) | veal chop(s)
 veal_tenderloin | Kalbsfilet[s] | veal tenderloin[s], veal fillet
 veal_shank | Kalbshaxe(n), Kalbsstelze(n), Kalbsbeinscheibe(n) | veal shank(s), osso buco
 veal_liver | Kalbsleber | calf's liver, calves' liver, veal liver
-ground_veal | Kalbshackfleisch, Kalbshack | ground veal, veal mince, minced veal
+ground_veal | Kalbshackfleisch, Kalbshack, gehacktes Kalbfleisch | ground veal, veal mince, minced veal
 
 # Pork
 pork | Schweinefleisch, Schwein | pork
-ground_pork | Schweinehackfleisch, Schweinehack, Hackfleisch vom Schwein | ground pork, pork mince, minced pork
+ground_pork | Schweinehackfleisch, Schweinehack, Hackfleisch vom Schwein, gehacktes Schweinefleisch | ground pork, pork mince, minced pork
 seasoned_ground_pork | Mett, Hackepeter, Schweinemett, Thüringer Mett | seasoned ground pork
 pork_tenderloin | Schweinefilet[s], Schweinelende, Schweinsfilet, Schweinelendchen, Schweinslungenbraten | pork tenderloin[s], pork fillet
 pork_medallion | Schweinemedaillon(s) | pork medallion(s)
@@ -96,6 +101,7 @@ pork_loin | Schweinerücken, Schweinelachs, Schweinskarree | pork loin[s], pork 
 pork_chop | Schweinekotelett(s), Kotelett(s), Karbonade(n) | pork chop(s), pork loin chop(s)
 pork_cutlet | Schweineschnitzel, Schweinsschnitzel | pork cutlet(s), pork escalope(s)
 schnitzel | Schnitzel | schnitzel(s), cutlet(s)
+cordon_bleu | Cordon bleu | cordon bleu
 pork_shoulder | Schweineschulter, Schäufele | pork shoulder[s], pork butt, Boston butt, shoulder of pork
 pork_neck | Schweinenacken, Schweinekamm, Schopfbraten, Schweinehals | pork neck, pork collar
 pork_neck_steak | Nackensteak(s), Schweinenackensteak(s) | pork neck steak(s), pork shoulder steak(s)
@@ -107,12 +113,13 @@ spare_rib | Spareribs, Schälrippchen, Rippchen, Schweinerippchen, Ripperl | spa
 baby_back_rib | Kotelettrippchen | baby back rib(s)
 stewing_pork | Schweinegulasch | stewing pork, diced pork
 pork_strips | Schweinegeschnetzeltes | pork strips
+gyros | Gyros, Gyrosfleisch | gyro meat
 smoked_pork_loin | Kasseler, Kassler, Selchfleisch, Geselchtes, Rippli | smoked pork loin, smoked pork chop(s)
 gammon | Pökelschinken | gammon, gammon joint
 
 # Lamb and game
 lamb | Lammfleisch, Lamm | lamb
-ground_lamb | Lammhackfleisch, Lammhack | ground lamb, lamb mince, minced lamb
+ground_lamb | Lammhackfleisch, Lammhack, gehacktes Lammfleisch | ground lamb, lamb mince, minced lamb
 lamb_chop | Lammkotelett(s) | lamb chop(s), lamb cutlet(s)
 lamb_leg | Lammkeule[n], Gigot | leg of lamb, lamb leg
 lamb_shoulder | Lammschulter[n] | lamb shoulder[s], shoulder of lamb
@@ -136,6 +143,8 @@ smoked_bacon | Speck, Räucherspeck, durchwachsener Speck, Bauchspeck, geräuche
 back_bacon | Rückenbacon | back bacon, Canadian bacon
 turkey_bacon | Putenbacon | turkey bacon
 lardons | Speckwürfel, gewürfelter Speck, Speckwürfeli, Baconwürfel | lardons, bacon lardons
+bacon_bits | Röstspeck | bacon bits
+cracklings | Grieben, Grammeln | pork cracklings
 pancetta | Pancetta | pancetta
 guanciale | Guanciale | guanciale
 ham* | Schinken | ham
@@ -151,9 +160,12 @@ air_dried_beef | Bündnerfleisch | air-dried beef
 bresaola | Bresaola | bresaola
 pastrami | Pastrami | pastrami
 cold_cuts* | Aufschnitt, Wurstaufschnitt | cold cuts, deli meat, lunch meat
+deli_sausage* | Wurst | deli sausage
 deli_turkey | Putenbrustaufschnitt, Putenschinken, Putenaufschnitt | deli turkey, sliced turkey
 salami* | Salami | salami
 pepperoni | Peperonisalami, scharfe Salami | pepperoni
+soppressata | Soppressata | soppressata
+landjaeger | Landjäger | landjäger
 chorizo | Chorizo | chorizo, chorizo sausage(s)
 nduja | Nduja | 'nduja
 sucuk | Sucuk | sujuk
@@ -166,7 +178,8 @@ pate | Leberpastete, Pastete | pâté, liver pâté
 black_pudding | Blutwurst, Blunze(n) | black pudding, blood sausage
 leberkaese | Leberkäse, Fleischkäse, Leberkäs | Bavarian meatloaf
 meat_salad | Fleischsalat | meat salad
-sausage* | Wurst, Würste, Würstchen, Würstel | sausage(s), sausage link(s)
+sausage_salad | Wurstsalat | sausage salad
+sausage* | Würstchen, Würste, Würstel | sausage(s), sausage link(s)
 pork_sausage | Schweinswürstchen, Schweinswürstel | pork sausage(s)
 bratwurst* | Bratwurst/Bratwürste, Rostbratwurst, Bratwürstchen, Grillwurst, Grillwürstchen | bratwurst(s)
 nuremberg_sausage | Nürnberger Rostbratwürstchen, Nürnberger Würstchen, Nürnberger | Nuremberg sausage(s)
@@ -200,6 +213,7 @@ sea_trout | Lachsforelle(n) | sea trout, steelhead trout
 char | Saibling[e] | Arctic char
 cod | Kabeljau, Dorsch | cod
 cod_fillet | Kabeljaufilet[s], Dorschfilet | cod fillet(s), cod filet(s), cod loin(s)
+skrei | Skrei, Winterkabeljau | skrei
 salt_cod | Stockfisch, Klippfisch | salt cod, bacalao
 pollock | Seelachsfilet[s], Seelachs, Alaska-Seelachs | pollock, pollock fillet(s), coley, pollack, saithe
 haddock | Schellfisch | haddock
@@ -212,9 +226,11 @@ sole | Seezunge(n) | sole, Dover sole
 halibut | Heilbutt | halibut
 turbot | Steinbutt | turbot
 monkfish | Seeteufel | monkfish
+skate | Rochenflügel | skate wing(s), skate
 sea_bass | Wolfsbarsch, Loup de mer | sea bass, branzino
 sea_bream | Dorade(n), Goldbrasse(n) | sea bream, bream
 red_snapper | Red Snapper | red snapper, snapper
+grouper | Zackenbarsch | grouper
 red_mullet | Rotbarbe(n) | red mullet
 swordfish | Schwertfisch | swordfish
 mahi_mahi | Goldmakrele | mahi-mahi
@@ -223,10 +239,12 @@ mackerel | Makrele(n) | mackerel
 smoked_mackerel | Räuchermakrele(n), geräucherte Makrele(n) | smoked mackerel, smoked mackerel fillet(s)
 herring | Hering(e) | herring[s]
 matjes | Matjesfilet(s), Matjes | matjes herring
+herring_salad | Heringssalat | herring salad
 kipper | Bückling(e) | kipper(s)
 fresh_sardine | frische Sardine(n) | fresh sardine(s)
 zander | Zanderfilet[s], Zander | pike-perch, walleye
 perch | Flussbarsch, Barsch, Egli | perch
+lake_whitefish | Felchen, Renke(n) | lake whitefish
 pike | Hecht | pike
 carp | Karpfen | carp
 catfish | Wels, Waller | catfish

@@ -22,6 +22,7 @@ new_potato | Frühkartoffel(n), neue Kartoffel(n), Heurige | new potato(es)
 baby_potato | Drilling(e), Babykartoffel(n) | baby potato(es), baby new potato(es), creamer potato(es)
 baking_potato | Ofenkartoffel(n), Backkartoffel(n), Grillkartoffel(n) | baking potato(es), jacket potato(es)
 russet_potato | Russet-Kartoffel(n) | russet potato(es), russet(s), Idaho potato(es)
+maris_piper_potato | Maris-Piper-Kartoffel(n) | Maris Piper potato(es)
 yukon_gold_potato | Yukon-Gold-Kartoffel(n) | Yukon Gold potato(es), gold potato(es), yellow potato(es), Yukon potato(es)
 red_potato | rote Kartoffel(n) | red potato(es), red-skinned potato(es)
 fingerling_potato | Fingerkartoffel(n), Kipfler, Bamberger Hörnchen | fingerling potato(es), fingerling(s)
@@ -102,6 +103,7 @@ corn_on_the_cob | Maiskolben, Zuckermaiskolben, Kukuruz | corn on the cob, corn 
 broccoli* | Brokkoli, Broccoli | broccoli
 broccolini | Stangenbrokkoli, Bimi, wilder Brokkoli | broccolini, Tenderstem broccoli, sprouting broccoli
 broccoli_rabe | Stängelkohl, Cime di Rapa | broccoli rabe, rapini
+gai_lan | Kai-lan | gai lan, Chinese broccoli
 cauliflower* | Blumenkohl, Karfiol | cauliflower[s]
 romanesco | Romanesco | romanesco
 cabbage | Kohl, Kohlkopf | cabbage[s]
@@ -121,6 +123,7 @@ turnip_greens | Rübstiel, Stielmus | turnip greens
 kohlrabi | Kohlrabi | kohlrabi
 coleslaw_mix | Krautsalat-Mischung | coleslaw mix, slaw mix
 celery | Staudensellerie, Stangensellerie, Bleichsellerie, Selleriestange(n) | celery, celery stalk(s), celery rib(s), celery stick(s), rib celery/ribs celery
+celery_leaves | Selleriegrün, Sellerieblätter | celery leaves
 fennel | Fenchel, Fenchelknolle(n), Gemüsefenchel | fennel, fennel bulb(s), bulb fennel
 asparagus | Spargel, Spargeln | asparagus
 green_asparagus | grüner Spargel, Grünspargel | green asparagus
@@ -163,7 +166,7 @@ nettle | Brennnessel(n) | nettle(s), stinging nettle(s)
 watercress | Brunnenkresse | watercress
 cress | Kresse, Gartenkresse | cress, garden cress, mustard cress, salad cress
 sprouts | Sprossen, Keimlinge | sprouts
-bean_sprouts | Mungobohnensprossen, Sojasprossen, Mungbohnensprossen, Bohnensprossen | bean sprouts, mung bean sprouts
+bean_sprouts | Mungobohnensprossen, Sojasprossen, Mungbohnensprossen, Bohnensprossen, Mungobohnenkeimlinge | bean sprouts, mung bean sprouts
 alfalfa_sprouts | Alfalfasprossen | alfalfa sprouts, alfalfa
 pea_shoots | Erbsensprossen | pea shoots
 microgreens | Microgreens | microgreens, micro herbs
@@ -181,7 +184,7 @@ thai_basil | Thai-Basilikum | Thai basil
 chives* | Schnittlauch, Schnittlauchröllchen | chives, chive
 dill | Dill, Dille, Dillkraut | dill, dill weed, dill fronds
 coriander | Koriandergrün, Koriander, Blattkoriander | cilantro, coriander, coriander leaf/coriander leaves
-mint | Minze, Pfefferminze | mint, spearmint, peppermint
+mint | Minze, Pfefferminze | mint, spearmint
 thyme | Thymian | thyme
 lemon_thyme | Zitronenthymian | lemon thyme
 rosemary | Rosmarin | rosemary
@@ -223,6 +226,8 @@ apple* | Apfel/Äpfel, Öpfel | apple(s), eating apple(s), dessert apple(s)
 tart_apple | säuerlicher Apfel/säuerliche Äpfel, saurer Apfel/saure Äpfel | tart apple(s)
 cooking_apple | Kochapfel/Kochäpfel | cooking apple(s), Bramley apple(s), baking apple(s)
 granny_smith_apple | Granny-Smith-Apfel/Granny-Smith-Äpfel, Granny Smith | Granny Smith apple(s)
+green_apple | grüner Apfel/grüne Äpfel | green apple(s)
+red_apple | roter Apfel/rote Äpfel | red apple(s)
 boskoop_apple | Boskoop-Apfel/Boskoop-Äpfel, Boskoop, Boskop | Boskoop apple(s)
 pear* | Birne(n) | pear(s)
 asian_pear | Nashi-Birne(n), Nashi | Asian pear(s), nashi pear(s)
@@ -230,6 +235,7 @@ quince | Quitte(n) | quince(s)
 banana* | Banane(n) | banana(s)
 plantain | Kochbanane(n) | plantain(s)
 lemon* | Zitrone(n) | lemon(s)
+meyer_lemon | Meyer-Zitrone(n) | Meyer lemon(s)
 lemon_juice | Zitronensaft | lemon juice
 lemon_zest | Zitronenschale, Zitronenabrieb, Zitronenzeste(n) | lemon zest, lemon peel, lemon rind
 lime* | Limette(n), Limone(n) | lime(s)
@@ -255,11 +261,14 @@ blackcurrant | schwarze Johannisbeere(n), schwarze Ribisel(n) | blackcurrant(s)
 gooseberry | Stachelbeere(n) | gooseberry/gooseberries
 cranberry | Cranberry(s), Moosbeere(n) | cranberry/cranberries
 elderberry | Holunderbeere(n), Fliederbeere(n), Hollerbeere(n) | elderberry/elderberries
+sea_buckthorn | Sanddorn | sea buckthorn
+rose_hip | Hagebutte(n) | rose hip(s)
 elderflower | Holunderblüte(n), Holunderblütendolde(n), Hollerblüte(n) | elderflower(s)
 fresh_lingonberry | frische Preiselbeere(n) | fresh lingonberry/fresh lingonberries
 grape* | Weintraube(n), Traube(n), Tafeltraube(n) | grape(s)
 green_grape | helle Traube(n), grüne Traube(n), helle Weintraube(n), grüne Weintraube(n) | green grape(s), white grape(s)
 red_grape | dunkle Traube(n), rote Traube(n), blaue Traube(n), rote Weintraube(n), blaue Weintraube(n) | red grape(s), black grape(s)
+seedless_grape | kernlose Traube(n), kernlose Weintraube(n) | seedless grape(s)
 cherry | Kirsche(n), Süßkirsche(n), Chriesi | cherry/cherries, sweet cherry/sweet cherries
 sour_cherry | Sauerkirsche(n), Weichsel(n) | sour cherry/sour cherries, tart cherry/tart cherries
 peach | Pfirsich(e) | peach(es)

@@ -5,7 +5,7 @@ iodized_salt | Jodsalz | iodized salt
 sea_salt | Meersalz | sea salt, fine-grain sea salt
 coarse_salt | grobes Salz | coarse salt, rock salt
 coarse_sea_salt | grobes Meersalz | coarse sea salt
-flaky_salt | Salzflocken, Meersalzflocken | flaky sea salt, flaky salt, sea salt flakes, flaked sea salt, salt flakes, Maldon salt
+flaky_salt | Salzflocken, Meersalzflocken | flaky sea salt, flaky salt, sea salt flakes, flaked sea salt, salt flakes, Maldon salt, Maldon sea salt
 fleur_de_sel | Fleur de Sel | fleur de sel
 kosher_salt | koscheres Salz | kosher salt
 pink_salt | Himalayasalz | Himalayan salt, pink Himalayan salt, Himalayan pink salt
@@ -16,27 +16,30 @@ celery_salt | Selleriesalz | celery salt
 smoked_salt | Rauchsalz | smoked salt
 seasoned_salt | Gewürzsalz | seasoned salt, seasoning salt
 curing_salt | Pökelsalz | curing salt
-salt_and_pepper | Salz und Pfeffer, Salz & Pfeffer | salt and pepper, salt & pepper
 black_pepper* | Pfeffer, schwarzer Pfeffer, Pfeffer aus der Mühle, schwarzer Pfeffer aus der Mühle | black pepper, pepper
 white_pepper | weißer Pfeffer | white pepper
-peppercorn | Pfefferkorn/Pfefferkörner, schwarze Pfefferkörner | peppercorn(s), black peppercorn(s), whole black peppercorns, whole peppercorns
+peppercorn | Pfefferkorn/Pfefferkörner, schwarze Pfefferkörner, ganzer Pfeffer, ganzer schwarzer Pfeffer | peppercorn(s), black peppercorn(s), whole black peppercorns, whole peppercorns, whole black pepper
 green_peppercorn | grüner Pfeffer, grüne Pfefferkörner | green peppercorns
 pink_peppercorn | rosa Pfeffer, rosa Pfefferbeeren, rosa Beeren | pink peppercorns
-mixed_peppercorn | bunter Pfeffer | mixed peppercorns
+mixed_peppercorn | bunter Pfeffer, bunte Pfefferkörner | mixed peppercorns
 sichuan_pepper | Szechuanpfeffer, Sichuanpfeffer | Sichuan pepper, Sichuan peppercorns, Szechuan peppercorns, Szechuan pepper
 lemon_pepper | Zitronenpfeffer | lemon pepper, lemon pepper seasoning
 msg | Glutamat | MSG, monosodium glutamate
+aromat | Aromat | Aromat
+fondor | Fondor | Fondor
+vegeta | Vegeta | Vegeta
 
 # Paprika and chili
 paprika_powder* | Paprikapulver, Paprikagewürz | ground paprika, paprika powder
-sweet_paprika* | Paprikapulver edelsüß, Paprika edelsüß, edelsüßes Paprikapulver, edelsüßer Paprika, Edelsüßpaprika, mildes Paprikapulver, süßes Paprikapulver | sweet paprika, mild paprika, Hungarian paprika, sweet Hungarian paprika
-hot_paprika | Paprikapulver rosenscharf, Paprika rosenscharf, rosenscharfes Paprikapulver, Rosenpaprika, scharfes Paprikapulver, rosenscharfer Paprika | hot paprika
+sweet_paprika* | Paprikapulver edelsüß, Paprika edelsüß, edelsüßes Paprikapulver, edelsüßer Paprika, Edelsüßpaprika, mildes Paprikapulver, süßes Paprikapulver, süßer Paprika | sweet paprika, mild paprika, Hungarian paprika, sweet Hungarian paprika, Spanish paprika
+hot_paprika | Paprikapulver rosenscharf, Paprika rosenscharf, rosenscharfes Paprikapulver, Rosenpaprika, scharfes Paprikapulver, rosenscharfer Paprika, scharfer Paprika | hot paprika
 smoked_paprika | geräuchertes Paprikapulver, Räucherpaprika, geräucherte Paprika, Pimentón de la Vera | smoked paprika, pimentón, sweet smoked paprika, smoked sweet paprika, smoked Spanish paprika
 cayenne_pepper | Cayennepfeffer, Cayenne | cayenne pepper, ground red pepper, cayenne powder
 chili_powder | Chilipulver, Chillipulver | chili powder, chilli powder, chile powder, red chili powder, red chilli powder
-chili_flakes* | Chiliflocken, Chilliflocken | chili flakes, chilli flakes, chile flakes, red pepper flakes, crushed red pepper, red chili flakes, red chilli flakes, crushed chillies, hot pepper flakes, hot red pepper flakes
+chili_flakes* | Chiliflocken, Chilliflocken | chili flakes, chilli flakes, chile flakes, red pepper flakes, crushed red pepper, red chili flakes, red chilli flakes, crushed chillies, hot pepper flakes, hot red pepper flakes, chili pepper flakes, red chili pepper flakes
 aleppo_pepper | Pul Biber | Aleppo pepper
 gochugaru | Gochugaru | gochugaru, Korean chili flakes
+kashmiri_chili_powder | Kaschmir-Chilipulver | Kashmiri chili powder, Kashmiri chili
 espelette_pepper | Piment d'Espelette | Espelette pepper
 chipotle_powder | Chipotlepulver | chipotle powder, chipotle chili powder, ground chipotle, chipotle chile powder
 ancho_powder | Anchopulver | ancho chili powder, ancho chile powder
@@ -46,24 +49,28 @@ guajillo_chili | Guajillo-Chili(s) | guajillo chile(s)
 
 # Spices
 cinnamon* | Zimt, Zimtpulver | cinnamon, cinnamon powder
-cinnamon_stick | Zimtstange(n), Zimtrinde, Stangenzimt | cinnamon stick(s), cinnamon quill(s)
+cinnamon_stick | Zimtstange(n), Zimtrinde, Stangenzimt, ganzer Zimt | cinnamon stick(s), cinnamon quill(s), whole cinnamon
 nutmeg* | Muskatnuss, Muskat | nutmeg
+whole_nutmeg | ganze Muskatnuss | whole nutmeg
 mace | Muskatblüte, Macis | mace
 clove | Gewürznelke(n), Nelke(n), Nägeli | clove(s), whole clove(s)
 ground_clove | gemahlene Nelken, Nelkenpulver | ground cloves
 allspice | Piment, Nelkenpfeffer, Neugewürz | allspice
 allspice_berry | Pimentkorn/Pimentkörner | allspice berry/allspice berries, whole allspice
 cardamom | Kardamom, Kardamompulver | cardamom, cardamom powder
-cardamom_pod | Kardamomkapsel(n), grüne Kardamomkapsel(n) | cardamom pod(s), green cardamom pod(s)
+cardamom_pod | Kardamomkapsel(n), grüne Kardamomkapsel(n), ganzer Kardamom | cardamom pod(s), green cardamom pod(s), whole cardamom
 cumin* | Kreuzkümmel, Kumin, Kreuzkümmelpulver | ground cumin, cumin, cumin powder
 cumin_seeds | Kreuzkümmelsamen, ganzer Kreuzkümmel | cumin seed(s), whole cumin, whole cumin seeds
 caraway | Kümmel, Kümmelsamen, ganzer Kümmel | caraway seed(s), caraway
 ground_caraway | gemahlener Kümmel, Kümmelpulver | ground caraway
 ground_coriander | gemahlener Koriander, Korianderpulver | ground coriander, coriander powder
-coriander_seeds | Koriandersamen, Korianderkörner, Koriandersaat | coriander seed(s), whole coriander seeds
+coriander_seeds | Koriandersamen, Korianderkörner, Koriandersaat, ganzer Koriander | coriander seed(s), whole coriander seeds, whole coriander
 fennel_seeds | Fenchelsamen, Fenchelsaat | fennel seed(s)
+ground_fennel | gemahlener Fenchel | ground fennel
 anise | Anis, Anissamen | aniseed, anise, anise seed(s)
 star_anise | Sternanis | star anise, whole star anise, star anise pod(s)
+ground_anise | gemahlener Anis | ground anise
+ground_star_anise | gemahlener Sternanis | ground star anise
 mustard_seeds | Senfkörner, Senfsaat, Senfsamen | mustard seed(s), yellow mustard seeds
 black_mustard_seeds | schwarze Senfkörner, braune Senfkörner | black mustard seeds, brown mustard seeds
 mustard_powder | Senfpulver, Senfmehl | mustard powder, dry mustard, English mustard powder, dried mustard
@@ -123,6 +130,7 @@ curry_powder* | Currypulver, Curry | curry powder
 garam_masala | Garam Masala | garam masala
 tandoori_masala | Tandoori-Gewürz | tandoori masala, tandoori spice
 chaat_masala | Chaat Masala | chaat masala
+panch_phoron | Panch Phoron | panch phoron
 ras_el_hanout | Ras el-Hanout | ras el hanout
 zaatar | Zatar | za'atar
 baharat | Baharat | baharat
@@ -136,6 +144,7 @@ creole_seasoning | kreolische Gewürzmischung | Creole seasoning
 jerk_seasoning | Jerk-Gewürz | jerk seasoning
 taco_seasoning | Taco-Gewürz | taco seasoning, taco seasoning mix
 fajita_seasoning | Fajita-Gewürz | fajita seasoning
+tajin | Tajín | Tajín
 ranch_seasoning | Ranch-Gewürz | ranch seasoning, ranch seasoning mix, ranch dressing mix
 bagel_seasoning | Bagel-Gewürz | everything bagel seasoning
 old_bay | Old-Bay-Gewürz | Old Bay seasoning, Old Bay
@@ -150,6 +159,7 @@ pickling_spice | Einmachgewürz, Gurkengewürz | pickling spice
 gingerbread_spice | Lebkuchengewürz | gingerbread spice
 speculoos_spice | Spekulatiusgewürz | speculoos spice
 pumpkin_pie_spice | Pumpkin Spice | pumpkin pie spice
+apple_pie_spice | Apfelkuchengewürz | apple pie spice
 mixed_spice | Backgewürz | mixed spice
 mulling_spices | Glühweingewürz | mulling spices
 bread_spice | Brotgewürz | bread spice
@@ -179,6 +189,7 @@ low_sodium_soy_sauce | salzreduzierte Sojasauce | low-sodium soy sauce, reduced-
 sweet_soy_sauce | Ketjap Manis, süße Sojasauce | sweet soy sauce, kecap manis
 tamari | Tamari | tamari, tamari sauce, tamari soy sauce
 coconut_aminos | Coco Aminos | coconut aminos
+liquid_aminos | Liquid Aminos | liquid aminos
 fish_sauce | Fischsauce | fish sauce, Thai fish sauce, nam pla, Asian fish sauce
 oyster_sauce | Austernsauce | oyster sauce
 hoisin_sauce | Hoisinsauce | hoisin sauce, hoisin
@@ -198,6 +209,7 @@ burger_sauce | Burgersauce | burger sauce
 cocktail_sauce | Cocktailsauce | cocktail sauce
 garlic_sauce | Knoblauchsauce | garlic sauce
 mint_sauce | Minzsauce | mint sauce
+chimichurri | Chimichurri | chimichurri, chimichurri sauce
 hot_sauce | scharfe Sauce | hot sauce, hot pepper sauce
 buffalo_sauce | Buffalo-Sauce | Buffalo sauce, Buffalo wing sauce
 tabasco | Tabasco | Tabasco, Tabasco sauce
@@ -224,6 +236,7 @@ anchovy_paste | Sardellenpaste | anchovy paste
 garlic_paste | Knoblauchpaste | garlic paste, garlic purée
 ginger_paste | Ingwerpaste | ginger paste, ginger purée
 yeast_extract | Hefeextrakt | yeast extract
+marmite | Marmite | Marmite
 mirin | Mirin | mirin
 salad_dressing | Salatdressing, Dressing, Salatsauce | salad dressing
 vinaigrette | Vinaigrette | vinaigrette

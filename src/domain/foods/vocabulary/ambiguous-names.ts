@@ -20,6 +20,7 @@ export const AMBIGUOUS_NAMES: [Reading, string][] = [
   [{ measures: TEASPOON_OR_LESS, key: 'chili_powder' }, 'Chili, chile'],
   [{ measures: TEASPOON_OR_LESS, key: 'ground_coriander' }, 'Koriander, coriander'],
   [{ measures: TEASPOON_OR_LESS, key: 'ground_ginger' }, 'Ingwer, ginger'],
+  [{ measures: TEASPOON_OR_LESS, key: 'ground_clove' }, 'Nelken, cloves'],
   [{ measures: TEASPOON_OR_LESS, key: 'vanilla_powder' }, 'Vanille'],
   [{ measures: TABLESPOON_OR_LESS, key: 'fennel_seeds' }, 'Fenchel, fennel'],
   [{ measures: TABLESPOON_OR_LESS, key: 'dried_thyme' }, 'Thymian, thyme'],
@@ -35,6 +36,8 @@ export const AMBIGUOUS_NAMES: [Reading, string][] = [
   [{ measures: ['count', 'cup', 'tbsp'], key: 'tomato' }, 'chopped tomatoes, diced tomatoes'],
   [{ measures: ['count'], key: 'tomato' }, 'gehackte Tomaten, geschälte Tomaten, peeled tomatoes'],
   [{ measures: ['stalk', 'stick'], key: 'celery' }, 'Sellerie'],
+  [{ measures: ['count'], key: 'whole_turkey' }, 'Pute, Truthahn, turkey'],
+  [{ measures: ['bottle', 'box', 'package'], key: 'mineral_water' }, 'Wasser, water'],
   [{ measures: ['cube'], key: 'fresh_yeast' }, 'Hefe, Germ, yeast'],
   [{ measures: ['sheet'], key: 'leaf_gelatin' }, 'Gelatine, gelatin'],
 ];

@@ -4,15 +4,16 @@ import { findFoodByKey, type Food } from '../dictionary';
 import { createTermLookup } from './term-list';
 
 /** The state in which a food is sold. Another form is another product. */
-export type Form = 'fresh' | 'frozen' | 'canned' | 'dried' | 'ground';
+export type Form = 'fresh' | 'frozen' | 'canned' | 'pickled' | 'dried' | 'ground';
 
 export const findForm = createTermLookup<Form>([
   ['fresh', 'fresh, frisch*'],
   ['frozen', 'frozen, TK, Tiefkühl, tiefgekühlt*, tiefgefroren*, gefroren*'],
   ['canned', 'canned, tinned, jarred, can, tin, jar, from a can, from a tin, from a jar'],
   ['canned', 'Dose, Dosen, Konserve, Glas, aus der Dose, aus dem Glas, im Glas'],
+  ['pickled', 'pickled, eingelegt*'],
   ['dried', 'dried, dry, getrocknet*, getr, gerebelt*'],
-  ['ground', 'ground, powdered, gemahlen*, gem'],
+  ['ground', 'ground, powdered, gemahlen*, gem, aus der Mühle'],
 ]);
 
 /** The aisles whose foods have a form without saying so: "canned chickpeas" are chickpeas. */
@@ -20,6 +21,7 @@ const AISLES_BY_DEFAULT_FORM: Record<Form, Aisle[]> = {
   fresh: ['produce', 'bakery', 'dairy_eggs', 'meat_fish', 'spices', 'drinks'],
   frozen: ['frozen'],
   canned: ['canned', 'spices', 'drinks'],
+  pickled: [],
   dried: ['dry_goods', 'spices'],
   ground: ['spices'],
 };
@@ -39,6 +41,7 @@ export const IRREGULAR_FORM_KEYS = new Map([
   ['canned_jalapeno', 'pickled_jalapeno'],
   ['canned_peperoni', 'pickled_peperoni'],
   ['canned_pumpkin', 'pumpkin_puree'],
+  ['pickled_cucumber', 'pickle'],
   ['dried_flat_leaf_parsley', 'dried_parsley'],
   ['dried_garlic', 'garlic_powder'],
   ['dried_ginger', 'ground_ginger'],
@@ -47,6 +50,9 @@ export const IRREGULAR_FORM_KEYS = new Map([
   ['dried_red_chili', 'dried_chili'],
   ['ground_bell_pepper', 'paprika_powder'],
   ['ground_chili', 'chili_powder'],
+  ['ground_coriander_seeds', 'ground_coriander'],
+  ['ground_cumin_seeds', 'cumin'],
+  ['ground_fennel_seeds', 'ground_fennel'],
   ['ground_garlic', 'garlic_powder'],
   ['ground_mustard', 'mustard_powder'],
   ['ground_onion', 'onion_powder'],
@@ -73,6 +79,8 @@ export function getAisleOfForm(aisle: Aisle | null, form: Form): Aisle | null {
     case 'frozen':
     case 'canned':
       return form;
+    case 'pickled':
+      return 'canned';
     case 'dried':
       return aisle === null || aisle === 'produce' || aisle === 'canned' ? 'dry_goods' : aisle;
     case 'ground':

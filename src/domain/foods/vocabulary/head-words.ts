@@ -23,7 +23,7 @@ export const findHeadWordAisle = createTermLookup<Aisle>([
   [
     'dry_goods',
     `meal, starch, flakes, grain, grains, seed, seeds, crumbs, mix, syrup, extract, essence, flavoring, flavouring,
-    coloring, colouring, wafers, bar, bars, candies, dal, Flocken, Schrot, Körner, Kerne, Samen, Saat, Sirup, Dicksaft,
+    coloring, colouring, dye, wafers, bar, bars, candies, glaze, dal, Flocken, Schrot, Körner, Kerne, Samen, Saat, Sirup, Dicksaft,
     Aroma, Extrakt, Streusel, Glasur, Dekor, Riegel, Gebäck, Mischung`,
   ],
   ['spices', 'sauce, paste, powder, rub, masala, marinade, Pulver, Würze, Würzmischung'],
@@ -37,14 +37,19 @@ export const findHeadWordAisle = createTermLookup<Aisle>([
   ],
 ]);
 
-/** Finds a word for a piece of a food, which leaves the aisle to the word before it: "lemon wedges", "Lachswürfel". */
-export const findPieceWord = createTermLookup([
+export type PartKind = 'leaf' | 'piece';
+
+/** Finds a word for a part of a food, which leaves the aisle to the word before it: "lemon wedges", "Lachswürfel". */
+export const findPartKind = createTermLookup<PartKind>([
   [
-    true,
-    `leaf, leaves, sprig, sprigs, stalk, stalks, stems, spears, tips, florets, wedge, wedges, slice, slices, rings,
-    rounds, strips, segments, halves, chunks, cubes, pieces, bits, shavings, flesh,
-    Blatt, Blätter, Blättchen, Zweig, Zweige, Stängel, Stiele, Nadeln, Spitzen, Röschen, Spalte, Spalten, Scheibe,
-    Scheiben, Ringe, Streifen, Hälften, Stück, Stücke, Stückchen, Würfel, Raspel, Späne, Fruchtfleisch`,
+    'leaf',
+    'leaf, leaves, sprig, sprigs, stalk, stalks, stems, Blatt, Blätter, Blättchen, Zweig, Zweige, Stängel, Stiele, Nadeln',
+  ],
+  [
+    'piece',
+    `spears, tips, florets, wedge, wedges, slice, slices, rings, rounds, ribbons, strips, segments, halves, chunks, cubes,
+    pieces, crumbles, shavings, flesh, Spitzen, Röschen, Spalte, Spalten, Scheibe, Scheiben, Ringe, Streifen, Hälften,
+    Stück, Stücke, Stückchen, Würfel, Raspel, Späne, Fruchtfleisch`,
   ],
 ]);
 

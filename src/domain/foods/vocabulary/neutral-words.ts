@@ -6,8 +6,8 @@ const ARTICLES = 'a, an, the, some, of, der, die, das, ein*, etwas';
 
 const QUALITIES = `
   organic, free-range, good, best, quality, high-quality, nice, pure, real, regular, store-bought, shop-bought,
-  ready-made, leftover, your, favorite, favourite, additional, extra, more, very,
-  bio, gut*, hochwertig*, rein*, echt*, normal*, sehr`;
+  ready-made, packaged, prepared, homemade, unbleached, leftover, your, favorite, favourite, additional, extra, more, very,
+  bio, gut*, hochwertig*, rein*, echt*, normal*, hausgemacht*, selbstgemacht*, sehr`;
 
 const SIZES = 'small, medium, large, big, size, sized, klein*, groß*, mittelgroß*, mittler*, Größe M, Größe L';
 
@@ -27,12 +27,12 @@ const findNeutralAisles = createTermLookup<readonly Aisle[]>([
   [['produce'], 'ripe, overripe, firm, crisp, juicy, tender, young, unwaxed, reif*, überreif*, fest*, jung*, knackig*'],
   [['produce'], 'saftig*, unbehandelt*, ungespritzt*'],
   [['bakery'], 'stale, day-old, alt*, altbacken*, vom Vortag'],
-  [['dairy_eggs'], 'flüssig*'],
+  [['dairy_eggs'], 'flüssig*, M, L, XL'],
   [['dairy_eggs', 'bakery'], 'soft'],
   [['dairy_eggs', 'dry_goods'], 'plain, natural, natur'],
   [['dairy_eggs', 'dry_goods', 'drinks'], 'hot'],
   [['drinks'], 'strong, stark*'],
-  [['spices'], 'fine, fein*, grob*, coarse, aus der Mühle'],
+  [['spices'], 'fine, fein*, grob*, coarse'],
   [['produce', 'dairy_eggs', 'canned', 'spices', 'bakery'], 'whole, ganz*'],
   [['produce', 'dairy_eggs', 'canned'], 'cooked, gekocht*'],
   [['produce', 'meat_fish', 'dry_goods'], 'raw, uncooked, roh*, ungekocht*'],
