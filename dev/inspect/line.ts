@@ -1,4 +1,3 @@
-
 import { identifyFood } from '@domain/foods/identify-food';
 import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 import { listPurchases } from '@domain/ingredients/purchases';

@@ -32,9 +32,7 @@ function isUnmarkedHeading(tokens: Tokens): boolean {
   return HEADING_OPENERS.matchPhrase(tokens, 0) !== null && skipLabel(tokens) === 0;
 }
 
-/** Returns the text of a group heading, or null if `line` could be an ingredient. */
-export function readHeading(line: string): string | null {
-  const text = removeListMarker(line);
+function readCleanedHeading(text: string): string | null {
   if (text.length > MAX_HEADING_LENGTH) return null;
 
   const isMarked = HEADING_MARKS.test(text);
@@ -44,6 +42,11 @@ export function readHeading(line: string): string | null {
   const tokens = tokenizeText(heading);
   if (!isMarked && !isUnmarkedHeading(tokens)) return null;
   return tokens.some(({ kind }) => kind === 'word') && !containsAmount(tokens) ? heading : null;
+}
+
+/** Returns the text of a group heading, or null if `line` could be an ingredient. */
+export function readHeading(line: string): string | null {
+  return readCleanedHeading(removeListMarker(line));
 }
 
 /** Capitals mark headings only if several such lines each stand above an ordinary line; one alone may be a brand. */
@@ -64,7 +67,7 @@ export function groupIngredientLines(lines: string[]): DraftIngredient[] {
   let pendingHeadings: string[] = [];
 
   for (const text of texts) {
-    const heading = uppercaseHeadings.has(text) ? text : readHeading(text);
+    const heading = uppercaseHeadings.has(text) ? text : readCleanedHeading(text);
     if (heading !== null) {
       if (!LIST_TITLE.test(heading)) pendingHeadings.push(heading);
       continue;

@@ -14,6 +14,7 @@ import { CONTAINER_UNITS, EXACT_UNITS, VAGUE_UNITS } from './vocabulary/unit-wor
 const MAX_SHARED_ENDING_LENGTH = 24;
 
 function splitName(name: string, separators: PhraseTable<true>): string[] {
+  if (!/[ ,&+/]/.test(name)) return [name];
   const tokens = tokenizeText(name);
   const parts: string[] = [];
   let startIndex = 0;

@@ -17,20 +17,20 @@ export interface PhraseTable<T> {
 }
 
 function expandPhrases(phraseList: string): string[] {
-  return toLookupKey(phraseList)
-    .split(/[|\n]/)
-    .map((phrase) => phrase.trim())
-    .filter((phrase) => phrase !== '')
-    .flatMap((phrase) =>
-      /[a-z]\*/.test(phrase) ? ADJECTIVE_ENDINGS.map((ending) => phrase.replace('*', ending)) : phrase,
-    );
+  const phrases = toLookupKey(phraseList).match(/[^|\s]+(?: [^|\s]+)*/g) ?? [];
+  return phrases.flatMap((phrase) =>
+    phrase.indexOf('*') > 0 ? ADJECTIVE_ENDINGS.map((ending) => phrase.replace('*', ending)) : phrase,
+  );
 }
 
+/** Groups the phrases by their first token, longest first. */
 function buildIndex<T>(rows: readonly (readonly [T, string])[]) {
-  const entries = rows
-    .flatMap(([value, phraseList]) => expandPhrases(phraseList).map((phrase) => ({ keys: phrase.split(' '), value })))
-    .sort((first, second) => second.keys.length - first.keys.length);
-  return groupBy(entries, ({ keys }) => keys[0]);
+  const entries = rows.flatMap(([value, phraseList]) =>
+    expandPhrases(phraseList).map((phrase) => ({ keys: phrase.split(' '), value })),
+  );
+  const index = groupBy(entries, ({ keys }) => keys[0]);
+  index.forEach((group) => group.sort((first, second) => second.keys.length - first.keys.length));
+  return index;
 }
 
 /**

@@ -6,7 +6,7 @@ import { ADDITION_SIGNS, NUMBER_WORDS, RANGE_SEPARATORS } from '../vocabulary/am
 import { UNIT_WORDS } from '../vocabulary/unit-words';
 
 const FRACTION = /^(?:\d ?[/⁄] ?\d{1,2}|[¼-¾⅐-⅞])$/;
-const INTEGER = /^\d+$/;
+const POSITIVE_INTEGER = /^[1-9]\d*$/;
 const AMBIGUOUS_THOUSANDS = /^[1-9]\d?[.,]\d{3}$/;
 const THOUSANDS_MARKS = /['’]|[.,](?=\d{3}[.,]\d{1,2}$)/g;
 
@@ -21,6 +21,7 @@ interface QuantityRange {
 const rangesByText = new Map<string, QuantityRange | null>();
 
 function evaluateRange(text: string): QuantityRange | null {
+  if (POSITIVE_INTEGER.test(text)) return { quantity: Number(text), quantity_max: null };
   const cachedRange = rangesByText.get(text);
   if (cachedRange !== undefined) return cachedRange;
 
@@ -57,7 +58,7 @@ function readNumeral(tokens: Tokens, startIndex: number): PhraseMatch<string> | 
 /** Reads a numeral with the fraction that follows it: "1 ½", "1-1/2", "one and a half". */
 function readMixedNumeral(tokens: Tokens, startIndex: number): PhraseMatch<string> | null {
   const whole = readNumeral(tokens, startIndex);
-  if (!whole || !INTEGER.test(whole.value)) return whole;
+  if (!whole || !POSITIVE_INTEGER.test(whole.value)) return whole;
 
   const nextToken = tokens[whole.endIndex];
   const fractionIndex = nextToken?.key === '-' ? whole.endIndex + 1 : ADDITION_SIGNS.skipPhrase(tokens, whole.endIndex);

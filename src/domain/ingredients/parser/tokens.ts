@@ -14,7 +14,7 @@ const INFLECTION_MARKER = /\(-?(e?[nrs]|e|se|nen)\)|\/-?(e?[nrs]|e)(?![a-zäöü
 
 /** Captures a number, else a word with its hyphens, inflection marker and abbreviation dot, else any one character. */
 const TOKEN_PATTERN =
-  /(\d+(?:(?:[.,'’]| ?[/⁄] ?)\d+)*|\B\.\d+|[¼-¾⅐-⅞])|(\p{L}[\p{L}\p{M}]*(?:\.?[-'’]\p{L}+)*(?:\(-?(?:e?[nrs]|e|se|nen)\)|\/-?(?:e?[nrs]|e)(?!\p{L}))?\.?)|\S/giu;
+  /(\d+(?:(?:[.,'’]| ?[/⁄] ?)\d+)*|\B\.\d+|[¼-¾⅐-⅞])|(\p{L}+(?:\.?[-'’]\p{L}+)*(?:\(-?[enrsENRS]{1,3}\)|\/-?[enrsENRS]{1,2}(?![^ ,]))?\.?)|\S/gu;
 
 const TRANSLITERATIONS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss' };
 
@@ -49,7 +49,7 @@ function findBracketEnd(text: string, startOffset: number): number {
 export function tokenizeText(text: string): Token[] {
   const tokens: Token[] = [];
   for (let match = TOKEN_PATTERN.exec(text); match; match = TOKEN_PATTERN.exec(text)) {
-    const [matchedText, number, word] = match;
+    const { 0: matchedText, 1: number, 2: word } = match;
     const hasLeadingSpace = text[match.index - 1] === ' ';
     if (word) {
       tokens.push({ kind: 'word', text: word, key: toLookupKey(word), hasLeadingSpace });
