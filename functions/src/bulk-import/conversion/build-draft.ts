@@ -9,7 +9,7 @@ import { parseMinutes, resolveTimes } from '../../drafts/durations';
 import { convertHtmlToLines } from '../../drafts/html-text';
 import { parseServings } from '../../drafts/servings';
 import { buildSteps } from './build-steps';
-import { removeInlineMarkdown } from './markdown';
+import { readMarkdownHeading, removeInlineMarkdown } from './markdown';
 
 /** A recipe's values as an export writes them. Text may hold Markdown, and lists may hold empty strings. */
 interface RawRecipe {

@@ -1,3 +1,5 @@
+import * as logger from 'firebase-functions/logger';
+
 import { FailureError } from '@core/failure';
 import type { UnreadableReason } from '@domain/capture/import-job';
 
@@ -81,6 +83,8 @@ export function readDocument(document: ExportDocument): DocumentItem[] {
       : readHtmlDocument(document.bytes, document.name);
   } catch (error) {
     if (error instanceof FailureError) throw error;
+    // Invalid JSON is expected. Any other error is a defect in a reader, which must not cost the other recipes.
+    if (!(error instanceof SyntaxError)) logger.error('A format reader failed', error);
     return [{ reason: 'damaged' }];
   }
 }
