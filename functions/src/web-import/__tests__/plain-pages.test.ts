@@ -59,6 +59,7 @@ describe('the steps of a page without structured data', () => {
   it.each([
     ['a labelled list', INGREDIENTS + METHOD],
     ['a list before the ingredients', METHOD + INGREDIENTS],
+    ['the second of two tabs', `<ul><li>Ingredients<li>Method</ul>${LIST}${PARAGRAPHS}`],
     ['labelled paragraphs', `${INGREDIENTS}<p><b>So geht’s:</b></p>${PARAGRAPHS}`],
     ['paragraphs without a label', INGREDIENTS + PARAGRAPHS],
     ['a list before further text', `${INGREDIENTS}${METHOD}<p>Thank you for reading this blog.</p>`],

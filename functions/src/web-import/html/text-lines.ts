@@ -12,7 +12,7 @@ export interface TextLine {
   /** The innermost block element. */
   block: Element | null;
   headingLevel: number | null;
-  /** The innermost list item, table row or element that serves as one. */
+  /** The innermost list item or table row. */
   item: Element | null;
   isBold: boolean;
   isLink: boolean;
@@ -27,7 +27,6 @@ const IGNORED_TAG_NAMES = new Set([
 ]);
 const IGNORED_CLASS_OR_ID =
   /(?:^|\s)(?:sr-only|screen-reader-text|visually-?hidden|comments|comments-area|comment-?list)(?:\s|$)/i;
-export const INGREDIENTS_CLASS = /ingredient|zutat/i;
 const ROOT_CONTEXT: TextContext = { block: null, headingLevel: null, item: null, isBold: false, isLink: false };
 const WORD_CHARACTER = /[\p{L}\p{N}]/u;
 
@@ -35,15 +34,6 @@ const WORD_CHARACTER = /[\p{L}\p{N}]/u;
 function getHeadingLevel(element: Element): number | null {
   if (!/^h[1-6]$/.test(element.name)) return null;
   return DomUtils.getElementsByTagName('br', element.children, false, 2).length < 2 ? Number(element.name[1]) : null;
-}
-
-/** Besides real list items, this accepts each of several sibling elements with the same ingredient class. */
-function isListEntry(element: Element): boolean {
-  if (element.name === 'li' || element.name === 'tr') return true;
-  const className = element.attribs.class ?? '';
-  if (element.name !== 'div' || !INGREDIENTS_CLASS.test(className)) return false;
-  const siblings = [DomUtils.prevElementSibling(element), DomUtils.nextElementSibling(element)];
-  return siblings.some((sibling) => sibling?.attribs.class === className);
 }
 
 function isIgnored(element: Element): boolean {
@@ -89,7 +79,7 @@ export function listTextLines(root: ParentNode): TextLine[] {
     const childContext = {
       block: isBlock ? node : context.block,
       headingLevel: context.headingLevel ?? getHeadingLevel(node),
-      item: isListEntry(node) ? node : context.item,
+      item: node.name === 'li' || node.name === 'tr' ? node : context.item,
       isBold: context.isBold || node.name === 'b' || node.name === 'strong',
       isLink: context.isLink || node.name === 'a',
     };

@@ -3,8 +3,8 @@ import { groupIngredientLines } from '@domain/ingredients/headings';
 import type { DraftIngredient } from '@domain/recipes/recipe-draft';
 
 import { isIngredientLine, startsWithNumber } from '../../drafts/ingredient-lines';
-import { INGREDIENTS_CLASS } from '../html/text-lines';
-import { hasClassHint, isSentence, type PageRow } from './page-rows';
+import { classifySectionLabel } from '../../drafts/section-labels';
+import { hasClassHint, hasStepNumber, isSentence, type PageRow, type RowRange } from './page-rows';
 
 const MAX_LINE_LENGTH = 250;
 const MAX_HEADING_LENGTH = 60;
@@ -14,19 +14,17 @@ const MAX_GAP_ROW_COUNT = 2;
 const MAX_LABEL_DISTANCE = 12;
 const COPY_COUNTS = [4, 3, 2];
 const MIN_REPEATED_FRACTION = 0.8;
+const INGREDIENTS_CLASS = /ingredient|zutat/i;
 const LIST_CONTROL = /serves|servings|portion|person|yield|makes|metric|units|scale|cook mode/i;
 const NUTRIENT =
   /^[^\p{L}]*(?:m?g )?(?:total |saturated )?(?:kcal|calories|energy|energie|protein|fat|fett|carbs|carbohydrates?|eiwei(?:ß|ss)|kohlenhydrate)[^\p{L}]*(?:m?g|kcal|kj)?[^\p{L}]*$/iu;
-/** Lines that start with a number which is no amount: steps, times, servings, ratings and energy. */
+/** Lines that start with a number which is no amount: times, servings, ratings and energy. */
 const OTHER_NUMBER =
-  /^\d+[.)-] \D|^[^\p{L}]+(?:$|(?:min|mins|minutes?|minuten|h|hrs?|hours?|std|stunden?|servings?|portionen|personen|stars?|sterne|k?cal|calories|kj)(?!\p{L}))/iu;
+  /^[^\p{L}]+(?:$|(?:min|mins|minutes?|minuten|h|hrs?|hours?|std|stunden?|servings?|portionen|personen|stars?|sterne|k?cal|calories|kj)(?!\p{L}))/iu;
 
 /** Nearby rows with one signature. */
-interface RowCluster {
+interface RowCluster extends RowRange {
   rows: PageRow[];
-  startIndex: number;
-  /** The index after the last row. */
-  endIndex: number;
   /** Set if a label or a class name says that these are ingredients. */
   isLabelled: boolean;
 }
@@ -36,7 +34,7 @@ interface IngredientSection extends RowCluster {
 }
 
 function hasAmount({ text }: PageRow): boolean {
-  return startsWithNumber(text) && !OTHER_NUMBER.test(text);
+  return startsWithNumber(text) && !hasStepNumber(text) && !OTHER_NUMBER.test(text);
 }
 
 /** Returns the text of `row` without its colon if it can be the heading of an ingredient group. */
@@ -59,6 +57,8 @@ function isGroupLabel({ label, text }: PageRow): boolean {
 function endsLists(row: PageRow, previousRow: PageRow | undefined): boolean {
   if (row.label) return !isGroupLabel(row);
   if (row.isItem && row.element?.parent === previousRow?.element?.parent) return false;
+  const hasInlineLabel = classifySectionLabel(row.text.replace(/:.*/, '')) !== null;
+  if (hasInlineLabel || hasStepNumber(row.text)) return true;
   return row.text.length > MAX_LINE_LENGTH || (isSentence(row.text) && !hasAmount(row));
 }
 
@@ -68,7 +68,10 @@ function listClusters(rows: PageRow[]): RowCluster[] {
   let labelIndex = -Infinity;
 
   for (const [index, row] of rows.entries()) {
-    if (row.label) labelIndex = row.label === 'ingredients' ? index : -Infinity;
+    // Consecutive labels are a tab bar, which the ingredients can still follow.
+    if (row.label === 'ingredients') labelIndex = index;
+    else if (row.label && !rows[index - 1]?.label) labelIndex = -Infinity;
+
     const cluster = openClusters.get(row.signature);
     if (endsLists(row, cluster?.rows.at(-1))) {
       openClusters.clear();

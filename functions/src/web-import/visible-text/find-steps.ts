@@ -1,11 +1,19 @@
 import { assembleSteps, formatStepHeading } from '../../drafts/steps';
-import { hasClassHint, isSentence, listAncestors, listCommonAncestors, type PageRow } from './page-rows';
+import {
+  hasClassHint,
+  hasStepNumber,
+  isSentence,
+  listAncestors,
+  listCommonAncestors,
+  type PageRow,
+  type RowRange,
+} from './page-rows';
 
 const STEPS_CLASS = /instruction|direction|step|method|preparation|zubereitung/i;
-const NUMBERED_STEP = /^(?:(?:step|schritt) ?\d|\d{1,2}[.)-] )/i;
 /** The number of rows, such as controls or equipment, that may precede the first step. */
 const MAX_FIRST_STEP_DISTANCE = 30;
 const SAMPLE_ROW_COUNT = 8;
+const MAX_LABEL_COUNT = 3;
 /** The heading level assumed for a section that no heading opens. */
 const DEFAULT_SECTION_LEVEL = 3;
 
@@ -29,7 +37,7 @@ function isStepText(row: PageRow, index: number, rows: PageRow[]): boolean {
 function findSampleStep(sectionRows: PageRow[]): PageRow | undefined {
   const textRows = sectionRows.slice(0, sectionRows.findIndex(isStepText) + SAMPLE_ROW_COUNT).filter(isStepText);
   return (
-    textRows.find((row) => row.signature.startsWith('li<ol') || NUMBERED_STEP.test(row.text)) ??
+    textRows.find((row) => row.signature.startsWith('li<ol') || hasStepNumber(row.text)) ??
     textRows.find((row) => textRows.some((other) => other !== row && other.signature === row.signature)) ??
     textRows[0]
   );
@@ -51,7 +59,7 @@ function listSectionRows(openingRow: PageRow, rows: PageRow[]): PageRow[] {
 
 function startsOtherTopic(row: PageRow, sectionLevel: number): boolean {
   if (row.headingLevel === null || row.headingLevel > sectionLevel) return false;
-  return !NUMBERED_STEP.test(row.text) && !hasClassHint(row, STEPS_CLASS);
+  return !hasStepNumber(row.text) && !hasClassHint(row, STEPS_CLASS);
 }
 
 /** Reads the steps that follow `openingRow`, which is their label or the last ingredient. */
@@ -75,16 +83,18 @@ function readSteps(openingRow: PageRow, followingRows: PageRow[]): string[] {
 }
 
 /** Finds the steps under a label, preferably one after the ingredients, or else in the text after the ingredients. */
-export function findSteps(rows: PageRow[], ingredientsEndIndex: number): string[] {
+export function findSteps(rows: PageRow[], ingredientRange: RowRange): string[] {
+  const { startIndex, endIndex } = ingredientRange;
   const labelIndexes = rows.flatMap(({ label }, index) => (label === 'steps' ? index : []));
   const openingIndexes = [
-    ...labelIndexes.filter((index) => index >= ingredientsEndIndex).slice(0, 3),
-    ...labelIndexes.filter((index) => index < ingredientsEndIndex).slice(-1),
-    ingredientsEndIndex - 1,
+    ...labelIndexes.filter((index) => index >= endIndex).slice(0, MAX_LABEL_COUNT),
+    ...labelIndexes.filter((index) => index < startIndex).slice(-1),
+    endIndex - 1,
   ];
   for (const index of openingIndexes) {
     const openingRow = rows[index];
-    const steps = openingRow ? readSteps(openingRow, rows.slice(index + 1)) : [];
+    const followingRows = rows.slice(index + 1, index < startIndex ? startIndex : undefined);
+    const steps = openingRow ? readSteps(openingRow, followingRows) : [];
     if (steps.length > 0) return steps;
   }
   return [];

@@ -25,6 +25,12 @@ export interface PageRow {
   label: SectionKind | null;
 }
 
+export interface RowRange {
+  startIndex: number;
+  /** The index after the last row. */
+  endIndex: number;
+}
+
 /** Returns `element` and the elements around it, innermost first. */
 export function listAncestors(element: Element | null): Element[] {
   const ancestors: Element[] = [];
@@ -42,6 +48,10 @@ export function hasClassHint({ element }: PageRow, pattern: RegExp): boolean {
   return listAncestors(element)
     .slice(0, 4)
     .some(({ attribs }) => pattern.test(`${attribs.class} ${attribs.id}`));
+}
+
+export function hasStepNumber(text: string): boolean {
+  return /^(?:(?:step|schritt) ?\d|\d{1,2}[.)-] \D)/i.test(text);
 }
 
 export function isSentence(text: string): boolean {
@@ -82,8 +92,10 @@ function isSingleEntry(lines: TextLine[]): boolean {
   return lines.length <= MAX_LINES_PER_ITEM && entryCount <= 1;
 }
 
+/** Accepts "200 g" and "2 cans, drained". */
 function isBareAmount({ text, isItem }: PageRow): boolean {
-  return !isItem && text.length <= MAX_AMOUNT_LENGTH && parseAmount(text) !== null;
+  const [amountText = ''] = text.split(', ', 1);
+  return !isItem && amountText.length <= MAX_AMOUNT_LENGTH && parseAmount(amountText) !== null;
 }
 
 function isPlainPhrase(row: PageRow | undefined): row is PageRow {

@@ -38,15 +38,18 @@ function findTitle(document: Document, precedingRows: PageRow[]): string {
 /** Reads a page from its headings and lists alone. The draft has no ingredients if the page shows no recipe. */
 export function readVisibleRecipe(document: Document): ExtractedRecipe {
   const rows = listPageRows(document);
-  const { ingredients = [], startIndex = rows.length, endIndex = 0, isLabelled } = findIngredients(rows) ?? {};
-  const steps = findSteps(rows, endIndex);
+  const section = findIngredients(rows);
+  const steps = findSteps(rows, section ?? { startIndex: 0, endIndex: 0 });
+  const nearbyRows = section
+    ? rows.slice(Math.max(section.startIndex - FACT_DISTANCE, 0), section.endIndex + FACT_DISTANCE)
+    : [];
   return {
     draft: {
       ...EMPTY_DRAFT,
-      ...findFacts(rows.slice(Math.max(startIndex - FACT_DISTANCE, 0), endIndex + FACT_DISTANCE)),
-      title: findTitle(document, rows.slice(0, startIndex)),
+      ...findFacts(nearbyRows),
+      title: findTitle(document, rows.slice(0, section?.startIndex)),
       // A list of foods with neither a label nor steps may be a shop's or a menu.
-      ingredients: isLabelled || steps.length > 0 ? ingredients : [],
+      ingredients: section && (section.isLabelled || steps.length > 0) ? section.ingredients : [],
       steps,
     },
     imageUrl: getOpenGraphValue(document, 'og:image') || null,
