@@ -216,6 +216,7 @@ service cloud.firestore {
           return ('name' in unchanged || isFoodName(data.name))
             && ('quantity' in unchanged || isOptionalQuantity(data.quantity))
             && ('unit' in unchanged || isOptionalUnit(data.unit))
+            && ('note' in unchanged || data.get('note', null) == null || isText(data.note, 0, 1000))
             && ('aisle' in unchanged || isAisle(data.aisle))
             && ('source' in unchanged || data.source == null || isShareSource(data.source))
             && data.in_pantry is bool
@@ -225,7 +226,7 @@ service cloud.firestore {
 
         allow read: if isMember(householdId);
         allow create, update: if isSyncedWrite([
-            'name', 'quantity', 'unit', 'aisle', 'source', 'in_pantry', 'cleared', 'deleted', getOwnMarkKey()
+            'name', 'quantity', 'unit', 'note', 'aisle', 'source', 'in_pantry', 'cleared', 'deleted', getOwnMarkKey()
           ])
           && isShare(request.resource.data, getDiff().unchangedKeys());
       }

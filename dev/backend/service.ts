@@ -54,10 +54,12 @@ export async function superviseProcess(child: ChildProcess, description: Process
   await once(child, 'spawn');
   const interruptChild = () => child.kill('SIGINT');
   const hasExited = () => child.exitCode !== null || child.signalCode !== null;
+  const reportExit = () => console.error(`${description.name} stopped. See ${description.outputLocation}.`);
   process.once('exit', interruptChild);
 
   async function stop(): Promise<void> {
     process.off('exit', interruptChild);
+    child.off('exit', reportExit);
     if (hasExited()) return;
     interruptChild();
     await once(child, 'exit');
@@ -71,5 +73,6 @@ export async function superviseProcess(child: ChildProcess, description: Process
     }
     await sleep(POLL_INTERVAL_MS);
   }
+  child.once('exit', reportExit);
   return { stop };
 }

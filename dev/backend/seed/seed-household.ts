@@ -2,7 +2,7 @@ import { writeHousehold, writeMembership } from '@functions/households/household
 
 import { getAdminFirestore } from '../admin';
 
-interface SeededUser {
+export interface SeededUser {
   userId: string;
   displayName: string;
 }
