@@ -5,6 +5,7 @@ import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 import { convertHtmlToLines } from './html-text';
 import { getFirstText, isJsonObject, listValues, MAX_JSON_DEPTH, type JsonObject } from './json-values';
 
+const MAX_COMMA_LIST_LENGTH = 5000;
 const LEADING_NUMBER = /^(?:ca\.? |about |approx\.? )?[\d¼-¾⅐-⅞]/i;
 
 /** Artefacts that page templates leave when they join an amount, a name and a note, with their replacements. */
@@ -25,10 +26,8 @@ export function startsWithNumber(line: string): boolean {
   return LEADING_NUMBER.test(line);
 }
 
-/** Tests whether `line` has a kitchen unit or names a food of the dictionary. */
-export function isIngredientLine(line: string): boolean {
-  const { quantity, unit, name } = parseIngredientLine(line);
-  return (quantity !== null && unit !== null) || identifyFood(name).aisle !== null;
+export function namesKnownFood(line: string): boolean {
+  return identifyFood(parseIngredientLine(line).name).isKnown;
 }
 
 export function removeTemplateArtefacts(line: string): string {
@@ -37,12 +36,13 @@ export function removeTemplateArtefacts(line: string): string {
 
 /** Splits "200 g flour, 1 onion, diced, salt" at the commas that start a new ingredient. */
 export function splitCommaList(line: string): string[] {
+  if (line.length > MAX_COMMA_LIST_LENGTH) return [line];
   const fragments = line.split(/[,;] (?![^()]{0,100}\))|(?<!\d),(?=\d)/);
   if (fragments.filter(startsWithNumber).length < 2) return [line];
 
   const lines: string[] = [];
   for (const fragment of fragments) {
-    const isNote = lines.length > 0 && !startsWithNumber(fragment) && !isIngredientLine(fragment);
+    const isNote = lines.length > 0 && !startsWithNumber(fragment) && !namesKnownFood(fragment);
     lines.push(isNote ? `${lines.pop()}, ${fragment}` : fragment);
   }
   return lines;

@@ -5,8 +5,10 @@ import { getFirstText, isJsonObject, listValues, MAX_JSON_DEPTH, type JsonObject
 import { classifySectionLabel } from './section-labels';
 
 const MAX_HEADING_LENGTH = 60;
+/** Matches "Step 1:", "Schritt 1 von 4", "1. Schritt", "1.", "1)", "1 –" and bullets. */
 const STEP_MARKER =
   /^(?:(?:step|schritt) ?\d{1,2}(?: ?(?:of|von|\/) ?\d{1,2})?\b ?[.:)|–-]?|\d{1,2}\.? schritt\b:?|\d{1,2}(?:\.\)?|\)|:?$| ?[–-] )(?!\d)|[•*–-] ) ?/i;
+const BARE_STEP_NUMBER = /^\d+(?= ?\p{Lu})/u;
 const STEP_NUMBER_SUFFIX = /(?:step|schritt)[ _-]?\d+$/i;
 const INLINE_STEP_NUMBER = /(?<=[.!?)]) ?(?<!\d\.)(?=\d{1,2}[.)] ?\p{Lu})/u;
 /** What remains of a paragraph break when a site removes the tags from its steps: "…until soft.Add the rice". */
@@ -52,6 +54,13 @@ function listEntries(value: unknown, isWholeMethod: boolean, depth: number): str
   });
 }
 
+/** A number without punctuation may be a quantity, so it is removed only if the numbers count all the entries. */
+function removeStepNumbers(entries: string[]): string[] {
+  const isCounted =
+    entries.length > 1 && entries.every((entry, index) => Number(BARE_STEP_NUMBER.exec(entry)?.[0]) === index + 1);
+  return entries.map((entry) => entry.replace(isCounted ? BARE_STEP_NUMBER : STEP_MARKER, '').trim());
+}
+
 /** Marks `text` so that `assembleSteps` reads it as the heading of the next step. */
 export function formatStepHeading(text: string): string {
   return `${text.replace(/ ?[.:]$/, '')}:`;
@@ -63,7 +72,7 @@ export function formatStepHeading(text: string): string {
  */
 export function assembleSteps(entries: string[]): string[] {
   const contentEntries = entries.filter((entry) => hasWords(entry) && classifySectionLabel(entry) !== 'steps');
-  const unnumberedEntries = contentEntries.map((entry) => entry.replace(STEP_MARKER, '').trim()).filter(hasWords);
+  const unnumberedEntries = removeStepNumbers(contentEntries).filter(hasWords);
   if (unnumberedEntries.length === 0) return contentEntries;
 
   const steps: string[] = [];

@@ -8,6 +8,7 @@ describe('parseSteps', () => {
     ['lines of text', `${FIRST_STEP}\r\n\r\n${SECOND_STEP}`],
     ['an HTML list', `<ol><li>${FIRST_STEP}</li><li>${SECOND_STEP}</li></ol>`],
     ['numbered lines', `1. ${FIRST_STEP}\n2) ${SECOND_STEP}`],
+    ['numbers without punctuation', [`1 ${FIRST_STEP}`, `2${SECOND_STEP}`]],
     ['numbers in one line', `1. ${FIRST_STEP} 2. ${SECOND_STEP}`],
     ['step labels on their own lines', `Schritt 1\n${FIRST_STEP}\nStep 2:\n${SECOND_STEP}`],
     ['a section label and a rule', `Method\n${FIRST_STEP}\n-----\n${SECOND_STEP}`],

@@ -100,6 +100,7 @@ describe('the other fields of a page without structured data', () => {
 describe('a page without a recipe', () => {
   it.each([
     ['an empty page', ''],
+    ['a list of materials', '<ul><li>5 kg cement<li>2 l primer<li>1 box screws</ul><p>Mix the cement in a bucket.'],
     ['an error page', '<h1>Access denied</h1><p>Please confirm that you are a human.</p>'],
     [
       'a manual',

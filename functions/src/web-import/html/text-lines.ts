@@ -39,8 +39,6 @@ function getHeadingLevel(element: Element): number | null {
 function isIgnored(element: Element): boolean {
   const { name, attribs } = element;
   if (IGNORED_TAG_NAMES.has(name) || IGNORED_CLASS_OR_ID.test(`${attribs.class} ${attribs.id}`)) return true;
-  // An accordion has its section label inside a button.
-  if (name === 'button') return classifySectionLabel(cleanText(DomUtils.textContent(element))) === null;
   // A hidden block is usually a closed tab, but a hidden inline element is an amount in other units.
   return name === 'span' && ('hidden' in attribs || /display: ?none/.test(attribs.style ?? ''));
 }
@@ -71,11 +69,20 @@ export function listTextLines(root: ParentNode): TextLine[] {
     pendingContext.isLink &&= context.isLink;
   }
 
+  /** A button's text is kept only if it is a section label, as in an accordion. */
+  function visitButton(button: Element, context: TextContext): void {
+    const text = cleanText(DomUtils.textContent(button));
+    if (!classifySectionLabel(text)) return;
+    endLine();
+    lines.push({ ...context, block: button, text });
+  }
+
   function visitNode(node: ChildNode, context: TextContext): void {
     if (isText(node)) appendText(node.data, context);
     if (!isTag(node) || isIgnored(node)) return;
+    if (node.name === 'button') return visitButton(node, context);
 
-    const isBlock = BLOCK_TAG_NAMES.has(node.name) || node.name === 'button';
+    const isBlock = BLOCK_TAG_NAMES.has(node.name);
     const childContext = {
       block: isBlock ? node : context.block,
       headingLevel: context.headingLevel ?? getHeadingLevel(node),

@@ -2,7 +2,8 @@ import { jsonrepair } from 'jsonrepair';
 
 import { findSchemaRecipes } from '../../drafts/schema-recipe';
 
-/** Repairing takes more than linear time, so it is limited to this many characters per page. */
+// Both limits are per page. Repairing has the lower one because it takes more than linear time.
+const MAX_PARSED_LENGTH = 1_000_000;
 const MAX_REPAIRED_LENGTH = 100_000;
 
 /** Scanning for the scripts is many times faster than parsing the page. Some servers escape the "+" of the type. */
@@ -23,17 +24,23 @@ function trimScript(script: string): string {
   return json.slice(json.search(/[{[]/), endIndex).replace(/[^\n -\uffff]/g, ' ');
 }
 
+/** Returns a function that accepts texts for as long as their total length stays within `maxLength`. */
+function createLengthLimit(maxLength: number): (text: string) => boolean {
+  let totalLength = 0;
+  return (text) => {
+    if (totalLength + text.length > maxLength) return false;
+    totalLength += text.length;
+    return true;
+  };
+}
+
 /** Returns the `Recipe` nodes of all JSON-LD scripts in `html`. A script that cannot be repaired is skipped. */
 export function findJsonLdRecipes(html: string): unknown[] {
-  const scripts = Array.from(html.matchAll(JSON_LD_SCRIPT), ([, script = '']) => script);
-  let repairedLength = 0;
+  const isWithinRepairLimit = createLengthLimit(MAX_REPAIRED_LENGTH);
+  const repairJson = (script: string) => isWithinRepairLimit(script) && parseJson(trimScript(script), jsonrepair);
 
-  function repairJson(script: string): unknown {
-    repairedLength += script.length;
-    return repairedLength <= MAX_REPAIRED_LENGTH ? parseJson(trimScript(script), jsonrepair) : undefined;
-  }
-
-  return scripts
+  return Array.from(html.matchAll(JSON_LD_SCRIPT), ([, script = '']) => script)
     .filter((script) => /recipe/i.test(script))
+    .filter(createLengthLimit(MAX_PARSED_LENGTH))
     .flatMap((script) => findSchemaRecipes(parseJson(script) ?? repairJson(script)));
 }

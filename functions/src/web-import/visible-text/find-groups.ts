@@ -1,3 +1,4 @@
+import { RECIPE_LIMITS } from '@domain/recipes/recipe';
 import type { DraftIngredient } from '@domain/recipes/recipe-draft';
 
 import { parseHtml } from '../html/parse-html';
@@ -67,7 +68,8 @@ function findGroups(html: string, keywords: string[]): (string | null)[] {
  * around the visible list is parsed.
  */
 export function addVisibleGroups(ingredients: DraftIngredient[], html: string): DraftIngredient[] {
-  if (ingredients.length < 2 || ingredients.some(({ group }) => group !== null)) return ingredients;
+  if (ingredients.length < 2 || ingredients.length > RECIPE_LIMITS.ingredientCount) return ingredients;
+  if (ingredients.some(({ group }) => group !== null)) return ingredients;
   const groups = findGroups(
     html,
     ingredients.map(({ text }) => getKeyword(text)),

@@ -1,8 +1,9 @@
 import { foldText } from '@core/text';
 import { groupIngredientLines } from '@domain/ingredients/headings';
+import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 import type { DraftIngredient } from '@domain/recipes/recipe-draft';
 
-import { isIngredientLine, startsWithNumber } from '../../drafts/ingredient-lines';
+import { namesKnownFood, startsWithNumber } from '../../drafts/ingredient-lines';
 import { classifySectionLabel } from '../../drafts/section-labels';
 import { hasClassHint, hasStepNumber, isSentence, type PageRow, type RowRange } from './page-rows';
 
@@ -88,20 +89,26 @@ function listClusters(rows: PageRow[]): RowCluster[] {
   return clusters;
 }
 
-/** Menus, tips and nutrition tables also name foods and units. */
-function isIngredientRow(row: PageRow): boolean {
-  const isCandidate = hasAmount(row) || !(row.isLink || isSentence(row.text) || OTHER_NUMBER.test(row.text));
-  return isCandidate && isIngredientLine(row.text);
+/** Menus and tips also name foods, so a link or a sentence counts only with an amount. */
+function isFoodRow(row: PageRow): boolean {
+  return (hasAmount(row) || !(row.isLink || isSentence(row.text))) && namesKnownFood(row.text);
+}
+
+function hasKitchenUnit(row: PageRow): boolean {
+  const unit = hasAmount(row) ? parseIngredientLine(row.text).unit : null;
+  return unit !== null && unit !== 'cm' && unit !== 'inch';
 }
 
 /** Returns 0 unless the cluster is an ingredient list. Without a label, more of its rows must show that it is. */
 function scoreCluster({ rows, isLabelled }: RowCluster): number {
   const amountCount = rows.filter(hasAmount).length;
-  if (!isLabelled && (amountCount < 3 || amountCount < rows.length / 3)) return 0;
-  if (rows.filter(({ text }) => NUTRIENT.test(text)).length >= 2) return 0;
+  const hasManyAmounts = amountCount >= Math.max(rows.length / 3, 3);
+  if (!isLabelled && !hasManyAmounts) return 0;
+  if (rows.filter(({ text }) => NUTRIENT.test(text)).length >= 2 || !rows.some(isFoodRow)) return 0;
 
-  const ingredientCount = rows.filter(isIngredientRow).length;
-  if (ingredientCount < 2 || ingredientCount < rows.length / (isLabelled ? 4 : 2)) return 0;
+  const ingredientCount = rows.filter((row) => hasKitchenUnit(row) || isFoodRow(row)).length;
+  const requiredFraction = isLabelled && hasManyAmounts ? 0.25 : 0.5;
+  if (ingredientCount < Math.max(rows.length * requiredFraction, 2)) return 0;
   return (amountCount + ingredientCount / 4) * (isLabelled ? 2 : 1);
 }
 
@@ -120,7 +127,7 @@ function readCluster(rows: PageRow[], cluster: RowCluster): DraftIngredient[] {
   const lines = rows.slice(cluster.startIndex, cluster.endIndex).flatMap((row) => {
     const heading = readGroupHeading(row);
     if (!memberRows.has(row)) return heading ? `${heading}:` : [];
-    return heading && !(row.isItem && isIngredientLine(row.text)) ? `${heading}:` : row.text;
+    return heading && !(row.isItem && namesKnownFood(row.text)) ? `${heading}:` : row.text;
   });
   const ingredients = removeRepetitions(groupIngredientLines(lines));
 

@@ -6,6 +6,8 @@ import { removeTemplateArtefacts, splitCommaList } from '../../drafts/ingredient
 import { classifySectionLabel, type SectionKind } from '../../drafts/section-labels';
 import { listTextLines, type TextLine } from '../html/text-lines';
 
+const MAX_ROW_COUNT = 5000;
+const MAX_HINT_LENGTH = 500;
 const MAX_LINES_PER_ITEM = 5;
 const MAX_AMOUNT_LENGTH = 20;
 /** The content must be longer than a value such as that of "Preparation: 10 minutes". */
@@ -47,7 +49,9 @@ export function listCommonAncestors(first: Element | null, second: Element | nul
 export function hasClassHint({ element }: PageRow, pattern: RegExp): boolean {
   return listAncestors(element)
     .slice(0, 4)
-    .some(({ attribs }) => pattern.test(`${attribs.class} ${attribs.id}`));
+    .some(({ attribs }) =>
+      [attribs.class, attribs.id].some((hint = '') => pattern.test(hint.slice(0, MAX_HINT_LENGTH))),
+    );
 }
 
 export function hasStepNumber(text: string): boolean {
@@ -154,7 +158,7 @@ function splitInlineList(row: PageRow, index: number, rows: PageRow[]): PageRow[
 }
 
 export function listPageRows(root: ParentNode): PageRow[] {
-  const rows = groupLinesByItem(listTextLines(root)).flatMap((lines) =>
+  const rows = groupLinesByItem(listTextLines(root).slice(0, MAX_ROW_COUNT)).flatMap((lines) =>
     isSingleEntry(lines) ? createRow(lines, lines[0].item) : lines.map((line) => createRow([line], null)),
   );
   return joinBareAmounts(rows).flatMap(splitInlineLabel).flatMap(splitInlineList);

@@ -12,6 +12,7 @@ import { listPageRows, type PageRow } from './page-rows';
 
 /** Servings and times are searched this many rows around the ingredients. Those further away belong to other recipes. */
 const FACT_DISTANCE = 60;
+const MAX_DOCUMENT_TITLE_LENGTH = 500;
 const SITE_NAME_SEPARATOR = / [|–—•·»-] /;
 
 function getOpenGraphValue(document: Document, property: string): string | undefined {
@@ -24,7 +25,7 @@ function findTitle(document: Document, precedingRows: PageRow[]): string {
   const titleElement = DomUtils.findOne(({ name }) => name === 'title', document.children);
   const documentTitle = cleanText(getOpenGraphValue(document, 'og:title') ?? DomUtils.textContent(titleElement ?? []));
   const [pageName = ''] = documentTitle.split(SITE_NAME_SEPARATOR);
-  const foldedTitle = foldText(documentTitle);
+  const foldedTitle = foldText(documentTitle.slice(0, MAX_DOCUMENT_TITLE_LENGTH));
 
   const headings = precedingRows.filter(({ headingLevel, label }) => headingLevel !== null && label !== 'ingredients');
   const titleHeadings = headings.filter(
