@@ -34,6 +34,7 @@ module.exports = defineConfig([
   {
     plugins: { boundaries },
     settings: {
+      'import/internal-regex': `^@(${RELEASE_LAYERS.join('|')})/`,
       'boundaries/elements': Object.entries(LAYER_DIRECTORIES).map(([type, pattern]) => ({ type, pattern })),
     },
     rules: {
@@ -74,7 +75,14 @@ module.exports = defineConfig([
     rules: {
       'import/no-nodejs-modules': 'error',
       'no-restricted-globals': ['error', '__DEV__', 'Buffer'],
-      'no-restricted-imports': ['error', { name: 'lucide-react-native', allowTypeImports: true, message: 'Import lucide-react-native/icons/<name>, or every icon is bundled.' }],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'lucide-react-native',
+          allowTypeImports: true,
+          message: 'Import lucide-react-native/icons/<name>, or every icon is bundled.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
         ...[

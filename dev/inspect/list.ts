@@ -21,7 +21,8 @@ export function inspectInput(input: unknown) {
     .flatMap(({ servings, wanted: targetServings, lines }, recipeIndex) => {
       const id = String(recipeIndex);
       const recipe = { id, title: id, servings, ingredients: groupIngredientLines(lines).map(buildIngredient) };
-      return buildRecipeShares(recipe, { servings: targetServings, addition_id: id, plan_entry_id: null }, stock).shares;
+      return buildRecipeShares(recipe, { servings: targetServings, addition_id: id, plan_entry_id: null }, stock)
+        .shares;
     })
     .map((fields, shareIndex) => ({ ...fields, id: String(shareIndex), marks: [], cleared: false, deleted: false }));
 

@@ -22,5 +22,8 @@ export function sumBy<T>(items: readonly T[], getValue: (item: T) => number): nu
 
 /** Returns the first item with the largest value. */
 export function findMaxBy<T>(items: readonly T[], getValue: (item: T) => number): T | undefined {
-  return items.reduce<T | undefined>((best, item) => (!best || getValue(item) > getValue(best) ? item : best), undefined);
+  return items.reduce<T | undefined>(
+    (best, item) => (!best || getValue(item) > getValue(best) ? item : best),
+    undefined,
+  );
 }

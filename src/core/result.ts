@@ -1,4 +1,4 @@
-import { toFailure, type Failure, type FailureCode } from './failure';
+import { FailureError, toFailure, type Failure, type FailureCode } from './failure';
 
 export type Result<T = void> = { ok: true; value: T } | { ok: false; failure: Failure };
 

@@ -36,3 +36,11 @@ export function compareText(first: string, second: string): number {
   if (first === second) return 0;
   return first < second ? -1 : 1;
 }
+
+/** Returns `items` in alphabetical order of their text, ignoring case and accents. */
+export function sortByText<T>(items: Iterable<T>, getText: (item: T) => string): T[] {
+  return [...items]
+    .map((item) => ({ item, sortKey: foldText(getText(item)) }))
+    .sort((first, second) => compareText(first.sortKey, second.sortKey))
+    .map(({ item }) => item);
+}

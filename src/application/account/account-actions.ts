@@ -2,10 +2,10 @@ import { captureResult, createFailure, type Result } from '@core/result';
 import { linkTokenSchema } from '@domain/account/account-calls';
 import type { AppServices } from '@domain/app-services';
 
-import { removePrefix, toWriteFailure } from '../storage/json-storage';
-import { getUserQueuePrefix } from '../storage/storage-format';
 import type { PendingSteps } from './pending-steps';
 import type { Preferences } from './preferences';
+import { removePrefix, toWriteFailure } from '../storage/json-storage';
+import { getUserQueuePrefix } from '../storage/storage-format';
 
 export function createAccountActions(services: AppServices, preferences: Preferences, pendingSteps: PendingSteps) {
   const { auth, serverApi, storage } = services;
@@ -29,6 +29,8 @@ export function createAccountActions(services: AppServices, preferences: Prefere
       const redemption = await serverApi.callFunction('redeemToken', { token });
       if (!redemption.ok) return redemption;
 
+      // Redeeming may have ended this device's own session, whose listeners must not outlive it.
+      await auth.signOut();
       const result = await auth.signInWithToken(redemption.value.custom_token);
       if (!result.ok) return result;
       const requestedStep = setsPassword ? 'set_password' : null;

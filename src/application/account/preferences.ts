@@ -44,7 +44,8 @@ export function createPreferences(services: AppServices, reportFailure: (failure
     attachProfile(profileUserId: string, { locale, theme }: UserProfile): void {
       userId = profileUserId;
       if (store.getState().is_unsent) void sendPreferences();
-      else if (locale || theme) store.setState((state) => ({ locale: locale ?? state.locale, theme: theme ?? state.theme }));
+      else if (locale || theme)
+        store.setState((state) => ({ locale: locale ?? state.locale, theme: theme ?? state.theme }));
     },
 
     detachProfile(): void {

@@ -3,19 +3,22 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Unsubscribe } from '@core/async';
 import type { AuthUser } from '@domain/account/account-ports';
-import type { UserProfile } from '@domain/account/user-profile';
+import { suggestDisplayName, type UserProfile } from '@domain/account/user-profile';
 
 import { readJson, toWriteFailure, writeJson } from '../storage/json-storage';
 import { openWorkspace, type Workspace } from '../workspace';
 import type { WorkspaceContext } from '../workspace-context';
 
 const SESSION_KEY = 'session';
-const storedSessionSchema = z.object({ user: z.object({ id: z.string(), email: z.string() }), household_id: z.string() });
+const storedSessionSchema = z.object({
+  user: z.object({ id: z.string(), email: z.string() }),
+  household_id: z.string(),
+});
 
 export type SessionState =
   | { status: 'starting' | 'signed_out' }
   | { status: 'loading_profile'; user: AuthUser }
-  | { status: 'no_household'; user: AuthUser; displayName: string | null; hasLostMembership: boolean }
+  | { status: 'no_household'; user: AuthUser; displayName: string; hasLostMembership: boolean }
   | { status: 'ready'; user: AuthUser; workspace: Workspace };
 
 /** Follows who is signed in and which household they belong to, and opens and closes the workspace accordingly. */
@@ -49,7 +52,7 @@ export function createSession(dependencies: Omit<WorkspaceContext, 'sync' | 'sco
     if (!('user' in state) || state.user.id !== user.id) return;
     preferences.attachProfile(user.id, profile);
 
-    const { household_id: householdId, display_name: displayName = null } = profile;
+    const { household_id: householdId, display_name: displayName = suggestDisplayName(user.email) } = profile;
     if (householdId === null) {
       if (state.status === 'no_household') return;
       return exitHousehold({ status: 'no_household', user, displayName, hasLostMembership: state.status === 'ready' });
@@ -66,7 +69,11 @@ export function createSession(dependencies: Omit<WorkspaceContext, 'sync' | 'sco
     preferences.detachProfile();
     if (!user) return exitHousehold({ status: 'signed_out' });
 
-    unsubscribeFromProfile = directory.watchProfile(user.id, (profile) => enqueueTransition(() => applyProfile(user, profile)));
+    unsubscribeFromProfile = directory.watchProfile(
+      user.id,
+      (profile) => enqueueTransition(() => applyProfile(user, profile)),
+      auth.signOut,
+    );
     const state = store.getState();
     if (state.status !== 'ready' || state.user.id !== user.id) await exitHousehold({ status: 'loading_profile', user });
   }

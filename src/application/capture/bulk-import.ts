@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
+import { findMaxBy } from '@core/collections';
 import type { Failure } from '@core/failure';
 import { createFailure, type Result } from '@core/result';
-import { findMaxBy } from '@core/collections';
 import { hasExpiredLease, type ImportJob } from '@domain/capture/import-job';
 import type { PickedFile } from '@domain/device/device-ports';
 import { buildMediaPath, MAX_BULK_FILE_BYTES } from '@domain/media/media-path';

@@ -57,13 +57,18 @@ export function createRecipeCapture({ scope, services, sync }: WorkspaceContext)
     async scanPages(pageUris: string[], options: ScanOptions): Promise<Result<string>> {
       if (!connectivity.isOnline()) return createFailure('offline');
       const { householdId } = scope;
-      const pages = pageUris.map((uri) => ({ uri, path: buildMediaPath({ householdId, kind: 'scan', id: createId() }) }));
+      const pages = pageUris.map((uri) => ({
+        uri,
+        path: buildMediaPath({ householdId, kind: 'scan', id: createId() }),
+      }));
 
       const result = await extractDraft(pages, options);
       // The function removes the images that reach it. What this removal misses expires by itself.
       if (!result.ok) pages.forEach(({ path }) => void mediaStore.remove(path));
       if (options.signal.aborted) return createFailure('cancelled');
-      return result.ok ? registerDraft({ draft: result.value.draft, sourceKind: 'scan', photoUri: null, pageUris }) : result;
+      return result.ok
+        ? registerDraft({ draft: result.value.draft, sourceKind: 'scan', photoUri: null, pageUris })
+        : result;
     },
   };
 }

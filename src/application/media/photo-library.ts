@@ -74,7 +74,11 @@ export function startPhotoLibrary(context: WorkspaceContext) {
     /** Returns a local URI for `path`, or null while the file is neither cached nor obtainable. */
     async loadUri(path: string): Promise<string | null> {
       if (!parseMediaPath(path)) return null;
-      const load = runningLoads.get(path) ?? fetchUri(path).catch(reportWriteError).finally(() => runningLoads.delete(path));
+      const load =
+        runningLoads.get(path) ??
+        fetchUri(path)
+          .catch(reportWriteError)
+          .finally(() => runningLoads.delete(path));
       runningLoads.set(path, load);
       return load;
     },

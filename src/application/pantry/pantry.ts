@@ -22,6 +22,7 @@ export function createPantry({ sync, services }: WorkspaceContext) {
     editItem: (id: string, fields: Partial<Omit<PantryItem, 'id'>>) =>
       sync.applyEdits([{ collection: 'pantry_items', id, fields }]),
 
-    addToShoppingList: (item: PantryItem) => sync.applyEdits([buildShareEdit(services.createId(), buildTypedShare(item))]),
+    addToShoppingList: (item: PantryItem) =>
+      sync.applyEdits([buildShareEdit(services.createId(), buildTypedShare(item))]),
   };
 }

@@ -16,7 +16,10 @@ export function createMealPlan({ sync, services }: WorkspaceContext) {
     editEntry,
     addEntry: (meal: PlannedMeal) => editEntry(services.createId(), { ...meal, cooked: false }),
 
-    async shopForDays(days: readonly CalendarDay[], { includesBoughtMeals = false } = {}): Promise<Result<WeekShopping>> {
+    async shopForDays(
+      days: readonly CalendarDay[],
+      { includesBoughtMeals = false } = {},
+    ): Promise<Result<WeekShopping>> {
       const records = sync.getRecords();
       const shopping = planWeekShopping({
         entries: [...records.plan_entries.values()].filter((entry) => days.includes(entry.date)),

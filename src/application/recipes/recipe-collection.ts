@@ -1,9 +1,8 @@
-import isDeepEqual from 'fast-deep-equal';
-
 import { createSuccess, type Result } from '@core/result';
 import { computeFingerprint } from '@domain/recipes/duplicates';
 import type { Recipe, RecipeFields, SourceKind } from '@domain/recipes/recipe';
 import type { RecipeContent } from '@domain/recipes/recipe-form';
+import { selectChangedFields } from '@domain/sync/changed-fields';
 
 import type { PhotoLibrary } from '../media/photo-library';
 import type { WorkspaceContext } from '../workspace-context';
@@ -17,12 +16,6 @@ export interface RecipeSubmission {
   content: RecipeContent;
   sourceKind: SourceKind;
   photo: EditorPhoto;
-}
-
-/** Only the fields that the user changed are written, so that another member's edits to the others survive. */
-function selectChangedFields(fields: Partial<RecipeFields>, baseline: Recipe | null): Partial<RecipeFields> {
-  const baselineValues = new Map(Object.entries(baseline ?? {}));
-  return Object.fromEntries(Object.entries(fields).filter(([name, value]) => !isDeepEqual(value, baselineValues.get(name))));
 }
 
 export function createRecipeCollection({ sync, services }: WorkspaceContext, photos: PhotoLibrary) {
@@ -46,8 +39,13 @@ export function createRecipeCollection({ sync, services }: WorkspaceContext, pho
       const photoPath = await storePhoto(photo);
       if (!photoPath.ok) return photoPath;
 
-      const fields = { ...content, photo_path: photoPath.value, source_kind: sourceKind, fingerprint: computeFingerprint(content) };
-      const changedFields = selectChangedFields(fields, baseline);
+      const fields = {
+        ...content,
+        photo_path: photoPath.value,
+        source_kind: sourceKind,
+        fingerprint: computeFingerprint(content),
+      };
+      const changedFields: Partial<RecipeFields> = selectChangedFields(fields, baseline);
       // Saving restores a recipe that another member deleted while it was being edited.
       if (sync.isDeleted({ collection: 'recipes', id })) changedFields.deleted = false;
       return editRecipe(id, changedFields);

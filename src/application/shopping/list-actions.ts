@@ -35,7 +35,8 @@ export function createListActions({ scope, services, sync }: WorkspaceContext, l
   }
 
   function hideShares(shares: readonly Share[], flag: 'cleared' | 'deleted'): UndoAction {
-    const setFlag = (value: boolean) => applyStructuralEdits(shares.map(({ id }) => buildShareEdit(id, { [flag]: value })));
+    const setFlag = (value: boolean) =>
+      applyStructuralEdits(shares.map(({ id }) => buildShareEdit(id, { [flag]: value })));
     void setFlag(true);
     return () => void setFlag(false);
   }
@@ -63,18 +64,28 @@ export function createListActions({ scope, services, sync }: WorkspaceContext, l
       return shares;
     },
 
-    setShareAmount: (share: Share, amount: Amount) => applyStructuralEdits([buildAmountEdit(share, amount, createId())]),
+    setShareAmount(shareId: string, amount: Amount): void {
+      const share = sync.getRecords().shopping_shares.get(shareId);
+      if (share) void applyStructuralEdits([buildAmountEdit(share, amount, createId())]);
+    },
+
     setAisle: (name: string, aisle: Aisle) => applyStructuralEdits([buildAisleChoiceEdit(name, aisle)]),
     deleteShares: (shares: readonly Share[]) => hideShares(shares, 'deleted'),
 
     removeRecipe(recipeId: string): UndoAction {
       const shares = getRows().flatMap((row) => row.shares);
-      return hideShares(shares.filter((share) => share.source?.recipe_id === recipeId), 'deleted');
+      return hideShares(
+        shares.filter((share) => share.source?.recipe_id === recipeId),
+        'deleted',
+      );
     },
 
     clearCheckedRows(): UndoAction {
       const checkedRows = getRows().filter((row) => row.isChecked);
-      return hideShares(checkedRows.flatMap((row) => row.shares), 'cleared');
+      return hideShares(
+        checkedRows.flatMap((row) => row.shares),
+        'cleared',
+      );
     },
   };
 }

@@ -37,7 +37,12 @@ function hasMisplacedSlot({ sections, slots }: ListLayout): boolean {
 
 /** The rows of the shopping list and their positions. While the layout is pinned, no change moves a row. */
 export function createListView({ sync, preferences }: Pick<WorkspaceContext, 'sync' | 'preferences'>) {
-  const store = createStore<ListViewState>(() => ({ ...buildSortedLayout([]), rows: [], checkedCount: 0, isUnsorted: false }));
+  const store = createStore<ListViewState>(() => ({
+    ...buildSortedLayout([]),
+    rows: [],
+    checkedCount: 0,
+    isUnsorted: false,
+  }));
   let isPinned = false;
 
   function refreshRows(): void {
@@ -48,7 +53,10 @@ export function createListView({ sync, preferences }: Pick<WorkspaceContext, 'sy
       stock: indexPantryStock(records.pantry_items.values()),
     });
     const previous = store.getState();
-    const layout = reuseUnchangedParts(previous, isPinned ? updatePinnedLayout(previous, rows) : buildSortedLayout(rows));
+    const layout = reuseUnchangedParts(
+      previous,
+      isPinned ? updatePinnedLayout(previous, rows) : buildSortedLayout(rows),
+    );
     const checkedCount = rows.filter((row) => row.isChecked).length;
     store.setState({ ...layout, rows, checkedCount, isUnsorted: hasMisplacedSlot(layout) });
   }

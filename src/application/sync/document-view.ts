@@ -1,3 +1,5 @@
+import isDeepEqual from 'fast-deep-equal';
+
 import {
   decodeRecord,
   getDocumentKey,
@@ -7,7 +9,6 @@ import {
   type RecordTypes,
 } from '@domain/sync/collections';
 import { mergeDocuments, type SyncedDocument } from '@domain/sync/synced-document';
-import isDeepEqual from 'fast-deep-equal';
 
 import type { QueuedChange } from './queue-storage';
 
@@ -58,7 +59,9 @@ export function createDocumentView() {
   }
 
   function listOtherChanges(change: QueuedChange): QueuedChange[] {
-    return (changesByDocument.get(getDocumentKey(change)) ?? []).filter((other) => other.change_id !== change.change_id);
+    return (changesByDocument.get(getDocumentKey(change)) ?? []).filter(
+      (other) => other.change_id !== change.change_id,
+    );
   }
 
   return {

@@ -17,11 +17,11 @@ import {
 import type { SyncScope } from '@domain/sync/remote-database';
 import { getNewestStampTime, mergeDocuments, stampFields, type Fields } from '@domain/sync/synced-document';
 
-import { toWriteFailure } from '../storage/json-storage';
 import { createDocumentView, type RecordMaps } from './document-view';
 import { createMirrorStorage, type StoredDocument } from './mirror-storage';
 import { createQueueStorage, type QueuedChange } from './queue-storage';
 import { CLOCK_TOLERANCE_MS, createServerClock } from './server-clock';
+import { toWriteFailure } from '../storage/json-storage';
 
 const DEVICE_ID_LENGTH = 12;
 
@@ -175,7 +175,9 @@ export function createLocalReplica({ scope, storage, deviceClock, createId, repo
     async calibrateClock(serverTime: number, roundTripMs: number): Promise<void> {
       clock.calibrateOffset(serverTime, roundTripMs);
       const latestPlausibleTime = clock.getTime() + CLOCK_TOLERANCE_MS;
-      const futureChanges = view.listChanges().filter(({ document }) => getNewestStampTime(document) > latestPlausibleTime);
+      const futureChanges = view
+        .listChanges()
+        .filter(({ document }) => getNewestStampTime(document) > latestPlausibleTime);
 
       futureChanges.forEach(view.removeChange);
       const clampedChanges = futureChanges.map((change) => {

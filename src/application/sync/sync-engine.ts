@@ -7,11 +7,11 @@ import type { Connectivity } from '@domain/device/device-ports';
 import { COLLECTION_NAMES, type DocumentEdit } from '@domain/sync/collections';
 import type { RemoteDatabase } from '@domain/sync/remote-database';
 
-import { toReadFailure } from '../storage/json-storage';
 import { createLocalReplica, type ReplicaDependencies } from './local-replica';
 import { pullCollection } from './pull-collection';
 import { pushNextGroup } from './push-queue';
 import type { QueuedChange } from './queue-storage';
+import { toReadFailure } from '../storage/json-storage';
 
 const HANDSHAKE_TIMEOUT_MS = 8000;
 const PULL_TIMEOUT_MS = 15_000;
@@ -24,6 +24,7 @@ export interface ConnectionState {
   status: 'connecting' | 'connected' | 'unreachable';
   /** Changes that the server refused. They stay queued and are tried again on each new connection. */
   refusedChanges: readonly QueuedChange[];
+  isStorageLoaded: boolean;
   /** Set when device storage could not be read. */
   loadFailure: Failure | null;
 }
@@ -39,7 +40,12 @@ export type SyncEngine = ReturnType<typeof startSyncEngine>;
 export function startSyncEngine(dependencies: SyncDependencies) {
   const { remote, connectivity, deviceClock } = dependencies;
   const replica = createLocalReplica(dependencies);
-  const connection = createStore<ConnectionState>(() => ({ status: 'connecting', refusedChanges: [], loadFailure: null }));
+  const connection = createStore<ConnectionState>(() => ({
+    status: 'connecting',
+    refusedChanges: [],
+    isStorageLoaded: false,
+    loadFailure: null,
+  }));
 
   /** Identifies the current connection attempt. Callbacks of earlier attempts are ignored. */
   let attemptNumber = 0;
@@ -57,7 +63,10 @@ export function startSyncEngine(dependencies: SyncDependencies) {
     lastLoad = lastLoad.then(() => replica.loadCollection(collection));
     return { collection, load: lastLoad };
   });
-  lastLoad.catch((error: unknown) => connection.setState({ loadFailure: toReadFailure(error) }));
+  lastLoad.then(
+    () => connection.setState({ isStorageLoaded: true }),
+    (error: unknown) => connection.setState({ loadFailure: toReadFailure(error) }),
+  );
 
   function scheduleReconnect(failedAttemptNumber: number): void {
     if (failedAttemptNumber !== attemptNumber) return;
@@ -109,7 +118,9 @@ export function startSyncEngine(dependencies: SyncDependencies) {
       onSubscriptionError: () => scheduleReconnect(attempt),
     };
     if (attempt > 1) unwrapResult(await applyTimeout(remote.resetChannel(), HANDSHAKE_TIMEOUT_MS));
-    await Promise.all(collectionLoads.map(({ collection, load }) => load.then(() => pullCollection(collection, context))));
+    await Promise.all(
+      collectionLoads.map(({ collection, load }) => load.then(() => pullCollection(collection, context))),
+    );
   }
 
   async function runAttempt(attempt: number): Promise<void> {

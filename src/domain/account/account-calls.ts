@@ -19,5 +19,5 @@ export const accountCalls = {
     response: z.object({ custom_token: z.string(), was_password_voided: z.boolean() }),
   },
   setDisplayName: { request: z.object({ display_name: displayNameSchema }), response: z.object({}) },
-  deleteAccount: { request: z.object({}), response: z.object({}), timeoutSeconds: 300 },
+  deleteAccount: { request: z.object({}), response: z.object({}) },
 };

@@ -22,7 +22,8 @@ export interface AuthGateway {
 
 /** The documents that are not synced through the queue. Listeners receive server-confirmed values only. */
 export interface AccountDirectory {
-  watchProfile(userId: string, listener: (profile: UserProfile) => void): Unsubscribe;
+  /** `onSessionEnded` is called when the server no longer accepts this sign-in. */
+  watchProfile(userId: string, listener: (profile: UserProfile) => void, onSessionEnded: () => void): Unsubscribe;
   updateProfile(userId: string, update: ProfileUpdate): Promise<Result>;
   watchHousehold(householdId: string, listener: (household: Household) => void): Unsubscribe;
   watchMembers(householdId: string, listener: (members: Member[]) => void): Unsubscribe;

@@ -22,3 +22,9 @@ export const userProfileSchema = z.object({
 });
 export type UserProfile = z.infer<typeof userProfileSchema>;
 export type ProfileUpdate = Omit<UserProfile, 'household_id'>;
+
+/** Proposes the capitalized first word of the e-mail address. */
+export function suggestDisplayName(email: string): string {
+  const firstWord = /^[^@.+_-]*/.exec(email)?.[0].slice(0, MAX_DISPLAY_NAME_LENGTH) ?? '';
+  return firstWord.charAt(0).toUpperCase() + firstWord.slice(1);
+}

@@ -29,5 +29,5 @@ export const householdCalls = {
   removeMember: { request: userIdSchema, response: emptySchema },
   transferOwnership: { request: userIdSchema, response: emptySchema },
   leaveHousehold: { request: emptySchema, response: emptySchema },
-  deleteHousehold: { request: emptySchema, response: emptySchema, timeoutSeconds: 300 },
+  deleteHousehold: { request: emptySchema, response: emptySchema },
 };

@@ -1,9 +1,9 @@
 import { identifyFood } from '@domain/foods/identify-food';
+import { getUnitGroup } from '@domain/ingredients/amounts';
 import type { Amount, Purchase } from '@domain/ingredients/ingredient';
 import { deriveId } from '@domain/server/document-id';
 import { subtractAmounts } from '@domain/shopping/amount-difference';
 import type { DocumentEdit } from '@domain/sync/collections';
-import { getUnitGroup } from '@domain/ingredients/amounts';
 
 import type { PantryItem } from './pantry-item';
 

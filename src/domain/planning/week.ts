@@ -17,8 +17,12 @@ export function toLocalDate(day: CalendarDay): Date {
   return parseISO(day);
 }
 
-/** Returns Monday to Sunday of the week that lies `weekOffset` weeks after the one containing `day`. */
-export function listWeekDays(day: CalendarDay, weekOffset = 0): CalendarDay[] {
-  const monday = addDays(startOfISOWeek(toLocalDate(day)), weekOffset * DAYS_PER_WEEK);
+export function shiftByWeeks(day: CalendarDay, weekCount: number): CalendarDay {
+  return toCalendarDay(addDays(toLocalDate(day), weekCount * DAYS_PER_WEEK));
+}
+
+/** Returns Monday to Sunday of the week that contains `day`. */
+export function listWeekDays(day: CalendarDay): CalendarDay[] {
+  const monday = startOfISOWeek(toLocalDate(day));
   return Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => toCalendarDay(addDays(monday, dayIndex)));
 }

@@ -41,3 +41,8 @@ export const EMPTY_DRAFT: RecipeDraft = {
   nutrition: null,
   tags: [],
 };
+
+/** True when the capture found no title, no ingredients or no steps, so the user has to complete the draft. */
+export function isPartialDraft(draft: RecipeDraft): boolean {
+  return draft.title === '' || draft.ingredients.length === 0 || draft.steps.length === 0;
+}

@@ -30,16 +30,21 @@ const nutrientTextSchema = numberTextSchema.pipe(z.number().min(0).nullable());
 
 const ingredientLineSchema = z.object({
   text: z.string().max(MAX_INGREDIENT_TEXT_LENGTH),
-  /** The stored or corrected reading of `text`. Without it, the line is parsed. */
-  reading: ingredientSchema.optional(),
-  aisle: z.enum(AISLES).nullish(),
-  isDoubtful: z.boolean().optional(),
+  /** What is known about `text`. It is reset when the text is edited. */
+  details: z
+    .object({
+      /** The stored or corrected reading. Without it, the line is parsed. */
+      reading: ingredientSchema.optional(),
+      aisle: z.enum(AISLES).nullish(),
+      isDoubtful: z.boolean().optional(),
+    })
+    .optional(),
 });
 export type IngredientLine = z.infer<typeof ingredientLineSchema>;
 
 /** A line is a heading unless the user has said how to read it. */
-export function readLineHeading({ text, reading }: IngredientLine): string | null {
-  return reading ? null : readHeading(cleanText(text));
+export function readLineHeading({ text, details }: IngredientLine): string | null {
+  return details?.reading ? null : readHeading(cleanText(text));
 }
 
 function buildIngredients(lines: IngredientLine[]): RecipeIngredient[] {
@@ -48,10 +53,14 @@ function buildIngredients(lines: IngredientLine[]): RecipeIngredient[] {
   const ingredients: RecipeIngredient[] = [];
   let group: string | null = null;
 
-  for (const [index, { text, aisle, reading }] of filledLines.entries()) {
+  for (const [index, { text, details }] of filledLines.entries()) {
     // A heading with no ingredient below it is kept as a line, so that its text is not lost.
     if (headings[index] && headings[index + 1] === null) group = headings[index];
-    else ingredients.push({ ...buildIngredient({ text: cleanText(text), group, aisle }), ...reading });
+    else
+      ingredients.push({
+        ...buildIngredient({ text: cleanText(text), group, aisle: details?.aisle }),
+        ...details?.reading,
+      });
   }
   return ingredients;
 }
@@ -78,9 +87,18 @@ export const recipeFormSchema = z
       .max(RECIPE_LIMITS.notesLength)
       .transform((text) => text || null),
     nutrition: z
-      .object({ kcal: nutrientTextSchema, protein_g: nutrientTextSchema, fat_g: nutrientTextSchema, carbs_g: nutrientTextSchema })
+      .object({
+        kcal: nutrientTextSchema,
+        protein_g: nutrientTextSchema,
+        fat_g: nutrientTextSchema,
+        carbs_g: nutrientTextSchema,
+      })
       .transform((nutrition) => (Object.values(nutrition).some((value) => value !== null) ? nutrition : null)),
-    tags: z.array(z.string()).max(RECIPE_LIMITS.tagCount).transform(normalizeTags),
+    // A tag that was typed and not confirmed is saved too.
+    tags: z
+      .object({ labels: z.array(z.string()), typedLabel: z.string() })
+      .transform(({ labels, typedLabel }) => normalizeTags([...labels, typedLabel]))
+      .pipe(z.array(z.string()).max(RECIPE_LIMITS.tagCount)),
   })
   .superRefine((recipe, context) => {
     const isTooLarge =
@@ -98,10 +116,11 @@ export type RecipeContent = z.output<typeof recipeFormSchema>;
 function toIngredientLines(ingredients: readonly (DraftIngredient | RecipeIngredient)[]): IngredientLine[] {
   return ingredients.flatMap((ingredient, index) => {
     const { text, aisle, group } = ingredient;
-    const line =
+    const details =
       'name' in ingredient
-        ? { text, aisle, reading: ingredientSchema.parse(ingredient) }
-        : { text, aisle, isDoubtful: ingredient.is_doubtful ?? false };
+        ? { aisle, reading: ingredientSchema.parse(ingredient) }
+        : { aisle, isDoubtful: ingredient.is_doubtful ?? false };
+    const line = { text, details };
     if (!group || group === ingredients[index - 1]?.group) return [line];
     return [{ text: readHeading(`${group}:`) === group ? `${group}:` : `# ${group}` }, line];
   });
@@ -127,6 +146,6 @@ export function toRecipeFormValues(source: Recipe | RecipeDraft, locale: Locale)
       fat_g: formatNumber(nutrition?.fat_g),
       carbs_g: formatNumber(nutrition?.carbs_g),
     },
-    tags: source.tags,
+    tags: { labels: source.tags, typedLabel: '' },
   };
 }

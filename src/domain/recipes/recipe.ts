@@ -30,6 +30,7 @@ export const nutritionSchema = z.object({
   fat_g: nutrientSchema,
   carbs_g: nutrientSchema,
 });
+export const NUTRIENT_NAMES = nutritionSchema.keyof().options;
 export type Nutrition = z.infer<typeof nutritionSchema>;
 
 const recipeIngredientSchema = ingredientSchema.extend({

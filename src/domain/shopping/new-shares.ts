@@ -2,7 +2,7 @@ import { groupBy } from '@core/collections';
 import { createFailure, createSuccess, type Result } from '@core/result';
 import { splitLines, truncateText } from '@core/text';
 import { identifyFood, TAP_WATER_KEY } from '@domain/foods/identify-food';
-import { getUnitGroup, scaleIngredient, sumAmounts } from '@domain/ingredients/amounts';
+import { getUnitGroup, sumAmounts } from '@domain/ingredients/amounts';
 import { MAX_INGREDIENT_TEXT_LENGTH, type Purchase } from '@domain/ingredients/ingredient';
 import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 import { listPurchases } from '@domain/ingredients/purchases';
@@ -29,7 +29,7 @@ export function getNeedKey({ name, quantity, unit }: Purchase): string {
 /** Returns one share for each food and unit group of `recipe`, scaled to the addition's servings. */
 export function buildRecipeShares(recipe: ShoppableRecipe, addition: Addition, stock: PantryStock): RecipeShares {
   const purchases = recipe.ingredients.flatMap((ingredient) =>
-    listPurchases(scaleIngredient(ingredient, addition.servings / recipe.servings)).map((purchase) => ({
+    listPurchases(ingredient, addition.servings / recipe.servings).map((purchase) => ({
       ...purchase,
       note: ingredient.note,
       aisle: ingredient.aisle,

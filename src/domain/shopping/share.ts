@@ -2,7 +2,12 @@ import { z } from 'zod';
 
 import { compareText } from '@core/text';
 import { AISLES } from '@domain/ingredients/aisle';
-import { ingredientNameSchema, MAX_INGREDIENT_TEXT_LENGTH, quantitySchema, unitSchema } from '@domain/ingredients/ingredient';
+import {
+  ingredientNameSchema,
+  MAX_INGREDIENT_TEXT_LENGTH,
+  quantitySchema,
+  unitSchema,
+} from '@domain/ingredients/ingredient';
 import { RECIPE_LIMITS, servingsSchema } from '@domain/recipes/recipe';
 import type { SyncedDocument } from '@domain/sync/synced-document';
 

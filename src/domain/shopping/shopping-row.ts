@@ -106,3 +106,8 @@ export function buildShoppingRows(shares: Iterable<Share>, context: ListContext)
     .sort((first, second) => first.aisleIndex - second.aisleIndex || compareText(first.sortText, second.sortText))
     .map(({ row }) => row);
 }
+
+export function hasOpenRow(rows: readonly ShoppingRow[], name: string): boolean {
+  const foodKey = identifyFood(name).key;
+  return rows.some((row) => !row.isChecked && identifyFood(row.name).key === foodKey);
+}

@@ -9,7 +9,13 @@ import { STILL_VISIBLE } from './remote-format';
 import { getNewestStampTime, type SyncedDocument } from './synced-document';
 
 /** In load order: everything that the shopping list needs comes before the recipes. */
-export const COLLECTION_NAMES = ['aisle_choices', 'pantry_items', 'shopping_shares', 'plan_entries', 'recipes'] as const;
+export const COLLECTION_NAMES = [
+  'aisle_choices',
+  'pantry_items',
+  'shopping_shares',
+  'plan_entries',
+  'recipes',
+] as const;
 export type CollectionName = (typeof COLLECTION_NAMES)[number];
 
 export interface RecordTypes {
@@ -80,7 +86,8 @@ export function getDocumentKey({ collection, id }: DocumentAddress): string {
 
 /** Computes the `visible_until` of the remote format. */
 export function getVisibleUntil({ collection, id, document }: DocumentEntry): number {
-  const clearedShare = collection === 'shopping_shares' && document.fields.cleared === true && decodeRecord(collection, id, document);
+  const clearedShare =
+    collection === 'shopping_shares' && document.fields.cleared === true && decodeRecord(collection, id, document);
   const isHidden = clearedShare ? !isShareVisible(clearedShare) : document.fields.deleted === true;
   return isHidden ? getNewestStampTime(document) : STILL_VISIBLE;
 }

@@ -4,12 +4,12 @@ import { getLocales } from 'expo-localization';
 import { LOCALES, type Locale } from '@domain/account/locale';
 import type { DeviceServices } from '@domain/app-services';
 
-import { createFileCache } from '../storage/file-cache';
-import { createKeyValueStore } from '../storage/key-value-store';
 import { createConnectivity } from './connectivity';
 import { filePicker } from './file-picker';
 import { imageSource } from './image-source';
 import { linkGateway } from './link-gateway';
+import { createFileCache } from '../storage/file-cache';
+import { createKeyValueStore } from '../storage/key-value-store';
 
 /** Returns the first of the user's preferred languages that the app speaks. */
 function getDeviceLocale(): Locale {

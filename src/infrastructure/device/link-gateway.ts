@@ -27,6 +27,6 @@ export const linkGateway: LinkGateway = {
     captureResult(async () => {
       const { action } = await Share.share({ message });
       if (action === Share.dismissedAction) throw new FailureError('cancelled', 'The user closed the share sheet');
-      return 'shared';
+      return 'shared' as const;
     }),
 };

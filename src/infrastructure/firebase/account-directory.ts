@@ -1,4 +1,4 @@
-import { collection, doc, onSnapshot, query, where, type Query } from 'firebase/firestore';
+import { collection, doc, onSnapshot, query, where, type FirestoreError, type Query } from 'firebase/firestore';
 import * as rest from 'firebase/firestore/lite';
 import type { z } from 'zod';
 
@@ -8,40 +8,48 @@ import { userProfileSchema } from '@domain/account/user-profile';
 import { importJobSchema } from '@domain/capture/import-job';
 import { householdSchema, inviteSchema, memberSchema } from '@domain/household/household';
 
-import { requireCurrentUser } from './auth-gateway';
 import type { FirebaseClient } from './firebase-client';
 import { captureFirebaseResult } from './firebase-failure';
 
 const RESUBSCRIBE_DELAY_MS = 5000;
 const WITH_METADATA = { includeMetadataChanges: true };
 
-export function createAccountDirectory({ auth, realtimeFirestore, restFirestore }: FirebaseClient): AccountDirectory {
-  /** Firestore ends a listener when the rules refuse it, so it is started again until the caller unsubscribes. */
-  function keepSubscribed(subscribe: (onError: () => void) => Unsubscribe): Unsubscribe {
-    let retryTimer: ReturnType<typeof setTimeout> | undefined;
-    let unsubscribe = subscribe(handleError);
+/** Firestore ends a listener on an error, so it is started again until the caller unsubscribes. */
+function keepSubscribed(
+  subscribe: (onError: (error: FirestoreError) => void) => Unsubscribe,
+  onDenied?: () => void,
+): Unsubscribe {
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let unsubscribe = subscribe(handleError);
 
-    function handleError(): void {
-      // If the server has ended this session, the refresh fails and the SDK signs the user out.
-      void captureFirebaseResult(async () => (await requireCurrentUser(auth)).getIdToken(true));
-      retryTimer = setTimeout(() => (unsubscribe = subscribe(handleError)), RESUBSCRIBE_DELAY_MS);
-    }
-
-    return () => {
-      clearTimeout(retryTimer);
-      unsubscribe();
-    };
+  function handleError(error: FirestoreError): void {
+    retryTimer = setTimeout(() => (unsubscribe = subscribe(handleError)), RESUBSCRIBE_DELAY_MS);
+    if (error.code === 'permission-denied') onDenied?.();
   }
 
-  function watchDocument<T>(path: string, schema: z.ZodType<T>, listener: (value: T) => void): Unsubscribe {
-    return keepSubscribed((error) =>
-      onSnapshot(doc(realtimeFirestore, path), WITH_METADATA, {
-        error,
-        next(snapshot) {
-          const parsed = schema.safeParse(snapshot.data() ?? {});
-          if (parsed.success && !snapshot.metadata.fromCache) listener(parsed.data);
-        },
-      }),
+  return () => {
+    clearTimeout(retryTimer);
+    unsubscribe();
+  };
+}
+
+export function createAccountDirectory({ realtimeFirestore, restFirestore }: FirebaseClient): AccountDirectory {
+  function watchDocument<T>(
+    path: string,
+    schema: z.ZodType<T>,
+    listener: (value: T) => void,
+    onDenied?: () => void,
+  ): Unsubscribe {
+    return keepSubscribed(
+      (error) =>
+        onSnapshot(doc(realtimeFirestore, path), WITH_METADATA, {
+          error,
+          next(snapshot) {
+            const parsed = schema.safeParse(snapshot.data() ?? {});
+            if (parsed.success && !snapshot.metadata.fromCache) listener(parsed.data);
+          },
+        }),
+      onDenied,
     );
   }
 
@@ -58,7 +66,8 @@ export function createAccountDirectory({ auth, realtimeFirestore, restFirestore 
   }
 
   return {
-    watchProfile: (userId, listener) => watchDocument(`users/${userId}`, userProfileSchema, listener),
+    watchProfile: (userId, listener, onSessionEnded) =>
+      watchDocument(`users/${userId}`, userProfileSchema, listener, onSessionEnded),
     updateProfile: (userId, update) =>
       captureFirebaseResult(() => rest.setDoc(rest.doc(restFirestore, 'users', userId), update, { merge: true })),
     watchHousehold: (householdId, listener) => watchDocument(`households/${householdId}`, householdSchema, listener),

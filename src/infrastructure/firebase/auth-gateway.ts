@@ -32,7 +32,8 @@ export async function requireCurrentUser(auth: Auth): Promise<User> {
 
 export function createAuthGateway(auth: Auth): AuthGateway {
   return {
-    watchUser: (listener) => onAuthStateChanged(auth, (user) => listener(user && { id: user.uid, email: user.email ?? '' })),
+    watchUser: (listener) =>
+      onAuthStateChanged(auth, (user) => listener(user && { id: user.uid, email: user.email ?? '' })),
     signUp: (email, password) => runAuthRequest(() => createUserWithEmailAndPassword(auth, email, password)),
     signInWithPassword: (email, password) => runAuthRequest(() => signInWithEmailAndPassword(auth, email, password)),
     signInWithToken: (customToken) => runAuthRequest(() => signInWithCustomToken(auth, customToken)),

@@ -1,4 +1,4 @@
-import { initializeApp, type FirebaseOptions } from 'firebase/app';
+import { initializeApp, setLogLevel, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth } from 'firebase/auth';
 import { getFirestore, type Firestore } from 'firebase/firestore';
 import { getFirestore as getRestFirestore, type Firestore as RestFirestore } from 'firebase/firestore/lite';
@@ -18,6 +18,8 @@ export interface FirebaseClient {
 }
 
 export function createFirebaseClient(options: FirebaseOptions): FirebaseClient {
+  // At the default level the SDK logs the body of each failed request, which is the user's data.
+  setLogLevel('error');
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence: authPersistence }),

@@ -27,7 +27,10 @@ function listChunkIndexes(size: number): number[] {
 }
 
 /** Keeps bytes in Firestore, in the chunked format that `media-path.ts` describes. */
-export function createFirestoreMediaStore({ auth, restFirestore }: Pick<FirebaseClient, 'auth' | 'restFirestore'>): MediaStore {
+export function createFirestoreMediaStore({
+  auth,
+  restFirestore,
+}: Pick<FirebaseClient, 'auth' | 'restFirestore'>): MediaStore {
   async function readDocument(path: string) {
     const data = (await applyTimeout(getDoc(doc(restFirestore, path)), REQUEST_TIMEOUT_MS)).data();
     if (!data) throw new FailureError('not_found', `No media document at ${path}`);
@@ -48,7 +51,9 @@ export function createFirestoreMediaStore({ auth, restFirestore }: Pick<Firebase
     if (!address) throw new FailureError('invalid_input', `${path} is not a media path`);
     const ownership = { household_id: address.householdId, created_by: (await requireCurrentUser(auth)).uid };
     const isTemporary = address.kind === 'scan' || address.kind === 'bulk';
-    return isTemporary ? { ...ownership, expires_at: Timestamp.fromMillis(Date.now() + TEMPORARY_MEDIA_LIFETIME_MS) } : ownership;
+    return isTemporary
+      ? { ...ownership, expires_at: Timestamp.fromMillis(Date.now() + TEMPORARY_MEDIA_LIFETIME_MS) }
+      : ownership;
   }
 
   async function uploadSource(path: string, source: ByteSource, { onProgress, signal }: PutOptions): Promise<void> {

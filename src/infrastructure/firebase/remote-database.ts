@@ -16,7 +16,12 @@ import {
 } from 'firebase/firestore/lite';
 
 import type { Result } from '@core/result';
-import { getVisibleUntil, type CollectionName, type DocumentAddress, type DocumentEntry } from '@domain/sync/collections';
+import {
+  getVisibleUntil,
+  type CollectionName,
+  type DocumentAddress,
+  type DocumentEntry,
+} from '@domain/sync/collections';
 import type { DocumentPage, RemoteDatabase, SyncScope } from '@domain/sync/remote-database';
 import { fromRemoteData, toRemoteData } from '@domain/sync/remote-format';
 import { mergeDocuments, type Fields } from '@domain/sync/synced-document';
@@ -37,14 +42,18 @@ function fetchPage(collectionName: CollectionName, pageQuery: Query): Promise<Re
   return captureFirebaseResult(async () => {
     const { docs } = await getDocs(pageQuery);
     const fetchNextPage = () => fetchPage(collectionName, query(pageQuery, startAfter(docs.at(-1))));
-    return { entries: toEntries(collectionName, docs), fetchNextPage: docs.length === PAGE_SIZE ? fetchNextPage : null };
+    return {
+      entries: toEntries(collectionName, docs),
+      fetchNextPage: docs.length === PAGE_SIZE ? fetchNextPage : null,
+    };
   });
 }
 
 export function createRemoteDatabase(client: FirebaseClient, { userId, householdId }: SyncScope): RemoteDatabase {
   const { restFirestore, realtimeFirestore } = client;
   const getCollectionPath = (collectionName: CollectionName) => `households/${householdId}/${collectionName}`;
-  const getReference = (address: DocumentAddress) => doc(restFirestore, getCollectionPath(address.collection), address.id);
+  const getReference = (address: DocumentAddress) =>
+    doc(restFirestore, getCollectionPath(address.collection), address.id);
 
   return {
     fetchServerTime: () =>
@@ -62,7 +71,8 @@ export function createRemoteDatabase(client: FirebaseClient, { userId, household
 
     fetchDocuments: (addresses) =>
       captureFirebaseResult(async () => {
-        const fetchEntries = async (address: DocumentAddress) => toEntries(address.collection, [await getDoc(getReference(address))]);
+        const fetchEntries = async (address: DocumentAddress) =>
+          toEntries(address.collection, [await getDoc(getReference(address))]);
         return (await Promise.all(addresses.map(fetchEntries))).flat();
       }),
 
@@ -74,16 +84,20 @@ export function createRemoteDatabase(client: FirebaseClient, { userId, household
       let cursor = syncedAfter;
 
       // Metadata changes are needed to learn that the server has confirmed an empty result.
-      return realtime.onSnapshot(changedDocuments, { includeMetadataChanges: true }, {
-        next(snapshot) {
-          const documents = snapshot.docChanges().map((change) => change.doc);
-          for (const document of documents) cursor = Math.max(cursor, document.get('synced_at').toMillis());
-          const isConfirmed = !snapshot.metadata.fromCache;
-          if (!isConfirmed && documents.length === 0) return;
-          observer.onSnapshot({ entries: toEntries(collectionName, documents), cursor: isConfirmed ? cursor : null });
+      return realtime.onSnapshot(
+        changedDocuments,
+        { includeMetadataChanges: true },
+        {
+          next(snapshot) {
+            const documents = snapshot.docChanges().map((change) => change.doc);
+            for (const document of documents) cursor = Math.max(cursor, document.get('synced_at').toMillis());
+            const isConfirmed = !snapshot.metadata.fromCache;
+            if (!isConfirmed && documents.length === 0) return;
+            observer.onSnapshot({ entries: toEntries(collectionName, documents), cursor: isConfirmed ? cursor : null });
+          },
+          error: observer.onError,
         },
-        error: observer.onError,
-      });
+      );
     },
 
     commitDocuments: (entries) =>

@@ -1,0 +1,3 @@
+const { buildExpoConfig } = require('../config/expo-config');
+
+module.exports = buildExpoConfig({ rootPath: '..', linkHost: 'korbello.test' });

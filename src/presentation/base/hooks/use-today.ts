@@ -1,0 +1,14 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import { toCalendarDay, type CalendarDay } from '@domain/planning/week';
+
+function subscribeToForeground(listener: () => void) {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** Returns the local calendar day, and renders again when the app comes back on a later one. */
+export function useToday(): CalendarDay {
+  return useSyncExternalStore(subscribeToForeground, () => toCalendarDay(new Date()));
+}

@@ -1,0 +1,58 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { layout } from '../../theme/layout';
+import { minHeight, radius, space } from '../../theme/tokens';
+import { createStyleHook } from '../../theme/use-palette';
+import { Touchable } from '../buttons/touchable';
+import { CheckMark } from '../inputs/check-mark';
+
+interface CheckRowProps extends PropsWithChildren {
+  isChecked: boolean;
+  onToggle(): void;
+  onLongPress?(): void;
+  isDisabled?: boolean;
+  isDimmed?: boolean;
+  accessory?: ReactNode;
+}
+
+/** A list row that is a checkbox over its whole width, apart from `accessory`. */
+export function CheckRow({
+  isChecked,
+  onToggle,
+  onLongPress,
+  isDisabled,
+  isDimmed,
+  accessory,
+  children,
+}: CheckRowProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, isDimmed && styles.dimmedRow]}>
+      <Touchable
+        role="checkbox"
+        aria-checked={isChecked}
+        disabled={isDisabled}
+        onPress={onToggle}
+        onLongPress={onLongPress}
+        style={[layout.fill, layout.row, styles.target]}
+      >
+        <CheckMark isChecked={isChecked} />
+        <View style={layout.fill}>{children}</View>
+      </Touchable>
+      {accessory}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: palette.surface,
+  },
+  dimmedRow: { backgroundColor: 'transparent' },
+  target: { minHeight: minHeight.listRow, paddingLeft: space.md, paddingRight: space.xs, paddingVertical: space.sm },
+}));

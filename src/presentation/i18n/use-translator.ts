@@ -1,0 +1,9 @@
+import { createContext, useContext } from 'react';
+
+import { TRANSLATORS, type Translator } from './translator';
+
+export const TranslatorContext = createContext(TRANSLATORS.en);
+
+export function useTranslator(): Translator {
+  return useContext(TranslatorContext);
+}

@@ -1,0 +1,36 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+
+import { LINK_PATHS } from '@domain/account/account-calls';
+import { parseAppLink } from '@domain/account/app-link';
+
+import type { RootRoutes } from './routes';
+
+const SCREEN_PATHS = {
+  Welcome: 'welcome',
+  SignIn: 'sign-in',
+  SignUp: 'sign-up',
+  RequestLink: 'request-link',
+  SignInLink: LINK_PATHS.signIn,
+  AccountReview: 'account-review',
+  ProfileLoading: 'loading',
+  HouseholdSetup: 'setup',
+  Join: LINK_PATHS.invite,
+  Tabs: { screens: { Recipes: 'recipes', ShoppingList: 'list', MealPlan: 'plan', Pantry: 'pantry' } },
+  RecipeDetail: 'recipes/:recipeId',
+  RecipeEditor: 'editor',
+  WebImport: 'import/web',
+  Scan: 'import/scan',
+  BulkImport: 'import/file',
+  Settings: 'settings',
+};
+
+/** `initialRouteName` is put below the screen that an address opens, so that Back has somewhere to go. */
+export function createLinkingOptions(initialRouteName: keyof RootRoutes): LinkingOptions<RootRoutes> {
+  return {
+    prefixes: [createURL('/')],
+    // Invite and sign-in links become pending steps, which select their screens in the root navigator.
+    filter: (url) => parseAppLink(url) === null,
+    config: { initialRouteName, screens: SCREEN_PATHS },
+  };
+}

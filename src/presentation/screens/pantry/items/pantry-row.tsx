@@ -1,0 +1,72 @@
+import { View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { useStore } from 'zustand';
+
+import { formatAmount } from '@domain/ingredients/format-amount';
+import { hasOpenRow } from '@domain/shopping/shopping-row';
+import { useWorkspace } from '@presentation/base/hooks/use-workspace';
+import { layout } from '@presentation/base/theme/layout';
+import { minHeight, radius, space } from '@presentation/base/theme/tokens';
+import { createStyleHook } from '@presentation/base/theme/use-palette';
+import { IconButton } from '@presentation/base/widgets/buttons/button';
+import type { PantryListItem } from '../hooks/use-pantry-sections';
+
+import { Touchable } from '@presentation/base/widgets/buttons/touchable';
+import { AppText } from '@presentation/base/widgets/text/app-text';
+import { joinParts } from '@presentation/i18n/formats';
+import { useTranslator } from '@presentation/i18n/use-translator';
+
+export function PantryRow({ item, onEdit }: { item: PantryListItem; onEdit(): void }) {
+  const styles = useStyles();
+  const { pantry, listView } = useWorkspace();
+  const { translate, locale } = useTranslator();
+  const name = item.label;
+  const isOnList = useStore(listView.store, ({ rows }) => !item.in_stock && hasOpenRow(rows, item.name));
+
+  return (
+    <View style={styles.row}>
+      <Touchable onPress={onEdit} style={[layout.fill, styles.text]}>
+        <AppText variant="large">{name}</AppText>
+        <AppText variant="caption" tone="muted">
+          {joinParts([
+            isOnList && translate('pantry.onList'),
+            formatAmount(item, locale),
+            translate(`aisles.${item.aisle}`),
+          ])}
+        </AppText>
+      </Touchable>
+      {!item.in_stock && !isOnList && (
+        <IconButton
+          variant="tonal"
+          icon="addToList"
+          label={translate('pantry.addToList', { name })}
+          onPress={() => pantry.addToShoppingList(item)}
+        />
+      )}
+      <Switch
+        aria-label={translate('pantry.inStockNamed', { name })}
+        value={item.in_stock}
+        onValueChange={(isInStock) => void pantry.editItem(item.id, { in_stock: isInStock })}
+        style={styles.stockSwitch}
+      />
+      <IconButton icon="more" label={translate('common.optionsFor', { name })} onPress={onEdit} />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: palette.surface,
+  },
+  text: {
+    minHeight: minHeight.listRow,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  stockSwitch: { alignSelf: 'center', marginLeft: space.md },
+}));

@@ -1,0 +1,81 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { memo } from 'react';
+import { useStore } from 'zustand';
+
+import { captureResult } from '@core/result';
+import { formatAmount } from '@domain/ingredients/format-amount';
+import type { ShoppingRow } from '@domain/shopping/shopping-row';
+import { useWorkspace } from '@presentation/base/hooks/use-workspace';
+import { IconButton } from '@presentation/base/widgets/buttons/button';
+import { showToast } from '@presentation/base/widgets/feedback/toast';
+import { CheckRow } from '@presentation/base/widgets/layout/check-row';
+import { AppText } from '@presentation/base/widgets/text/app-text';
+import { joinParts } from '@presentation/i18n/formats';
+import { useTranslator } from '@presentation/i18n/use-translator';
+
+import { describeCoverage, describeOrigin, getMemberName } from '../model/row-caption';
+
+interface ListRowProps {
+  slotKey: string;
+  onEdit(row: ShoppingRow): void;
+}
+
+/** The caption is always exactly one line, so a check never changes the row's height. */
+export const ListRow = memo(function ListRow({ slotKey, onEdit }: ListRowProps) {
+  const { listView, listActions, roster, scope } = useWorkspace();
+  const translator = useTranslator();
+  const slot = useStore(listView.store, (state) => state.slots.get(slotKey));
+  const members = useStore(roster.store, (state) => state.members);
+  if (!slot) return null;
+
+  const { translate, locale } = translator;
+  const { row, isRemoved } = slot;
+  const isDone = row.isChecked || isRemoved;
+  const tone = isDone ? 'muted' : 'text';
+  const amount = formatAmount(row, locale);
+  const coverage = isRemoved ? translate('list.removedRow') : describeCoverage(row, translator);
+  const checkerKey = row.checkedBy === scope.userId ? 'list.checkedByYou' : 'list.checkedBy';
+  const checker = row.checkedBy && translate(checkerKey, { name: getMemberName(members, row.checkedBy, translate) });
+
+  function toggleRow(): void {
+    const overrulingUserId = listActions.toggleRow(row);
+    void captureResult(() => impactAsync(ImpactFeedbackStyle.Light));
+    if (overrulingUserId)
+      showToast(translate('list.justChecked', { name: getMemberName(members, overrulingUserId, translate) }));
+  }
+
+  return (
+    <CheckRow
+      isChecked={row.isChecked}
+      isDisabled={isRemoved}
+      isDimmed={isDone}
+      onToggle={toggleRow}
+      onLongPress={() => onEdit(row)}
+      accessory={
+        <IconButton
+          icon="more"
+          label={translate('common.optionsFor', { name: row.label })}
+          isDisabled={isRemoved}
+          onPress={() => onEdit(row)}
+        />
+      }
+    >
+      <AppText testID="row-title" variant="large" tone={tone} isStruckThrough={isDone} numberOfLines={3}>
+        {amount !== '' && (
+          <AppText variant="largeStrong" tone={tone}>
+            {`${amount} `}
+          </AppText>
+        )}
+        {row.label}
+      </AppText>
+      <AppText variant="caption" tone="muted" numberOfLines={1}>
+        {coverage !== '' && (
+          <AppText variant="label" tone={row.insufficientStock || isRemoved ? 'accent' : 'primary'}>
+            {`${coverage} · `}
+          </AppText>
+        )}
+        {joinParts([checker, describeOrigin(row, translate)])}
+      </AppText>
+    </CheckRow>
+  );
+});
