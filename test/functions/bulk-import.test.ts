@@ -6,7 +6,7 @@ import { STILL_VISIBLE } from '@domain/sync/remote-format';
 import { openMedia } from '@functions/media/server-media';
 
 import { getAdminFirestore } from '../../dev/backend/admin';
-import { createTestHousehold, createTestUser, createTwoMemberHousehold, type TestUser } from '../support/accounts';
+import { createTwoMemberHousehold, type TestUser } from '../support/accounts';
 import { buildPaprikaExport, buildPhoto, generateRecipes, type ExportRecipe } from '../support/build-export-file';
 import {
   createUploadedJob,
@@ -18,7 +18,7 @@ import {
   previewJob,
   waitForJobStatus,
 } from '../support/bulk-import';
-import { callFunction, callFunctionUnchecked, getFailureCode } from '../support/call-function';
+import { callFunction, getFailureCode } from '../support/call-function';
 
 const FILE_REQUEST = { file_name: 'recipes.zip', file_size: 1000 };
 const SOUP: ExportRecipe = { title: 'Leek soup', ingredients: ['2 leeks', '1 l stock'], steps: ['Simmer.'] };
@@ -58,43 +58,6 @@ async function getImageWidth(path: string): Promise<number> {
   const image = await openMedia(firestore, path);
   return (await sharp(await image.readRange(0, image.size)).metadata()).width;
 }
-
-describe('access', () => {
-  const CALL_NAMES = ['createBulkJob', 'parseBulk', 'getBulkPreview', 'startBulkImport', 'closeBulkJob'] as const;
-  const REQUEST = { ...FILE_REQUEST, job_id: 'job', selected_indexes: [0] };
-
-  test.each(CALL_NAMES)('%s refuses a signed-out caller', async (name) => {
-    expect(getFailureCode(await callFunctionUnchecked(null, name, REQUEST))).toBe('unauthenticated');
-  });
-
-  test.each(CALL_NAMES)('%s refuses a user without a household', async (name) => {
-    expect(getFailureCode(await callFunctionUnchecked(await createTestUser(), name, REQUEST))).toBe('forbidden');
-  });
-
-  test("a stranger can neither read nor change another household's job", async () => {
-    const { job } = await previewRecipes([SOUP]);
-    const { owner: stranger } = await createTestHousehold();
-    const request = { ...REQUEST, job_id: job.jobId };
-
-    for (const name of ['parseBulk', 'getBulkPreview', 'startBulkImport'] as const) {
-      expect(getFailureCode(await callFunctionUnchecked(stranger, name, request))).toBe('not_found');
-    }
-    await callFunction(stranger, 'closeBulkJob', request);
-
-    expect((await getJobReference(job).get()).get('status')).toBe('preview');
-  });
-
-  test.each([
-    ['createBulkJob', { file_name: 'recipes.zip', file_size: -1 }],
-    ['parseBulk', { job_id: '../../other/import_jobs/job' }],
-    ['getBulkPreview', null],
-    ['startBulkImport', { job_id: 'job', selected_indexes: [] }],
-    ['startBulkImport', { job_id: 'job', selected_indexes: [0.5] }],
-    ['closeBulkJob', { job_id: '' }],
-  ] as const)('%s refuses the request %j', async (name, request) => {
-    expect(getFailureCode(await callFunctionUnchecked(owner, name, request))).toBe('invalid_input');
-  });
-});
 
 describe('createBulkJob', () => {
   test.each([

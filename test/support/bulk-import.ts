@@ -8,9 +8,9 @@ import { recipeFieldsSchema, type Recipe } from '@domain/recipes/recipe';
 import type { JobAddress } from '@functions/bulk-import/jobs/job-commands';
 import { listMediaDocuments } from '@functions/media/server-media';
 
-import { getAdminFirestore } from '../../dev/backend/admin';
 import type { TestUser } from './accounts';
 import { callFunction } from './call-function';
+import { getAdminFirestore } from '../../dev/backend/admin';
 
 const TRIGGERLESS_PROJECT_ID = 'demo-korbello-runs';
 

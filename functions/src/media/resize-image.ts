@@ -5,6 +5,8 @@ const JPEG_QUALITY = 80;
 export async function resizeImage(bytes: Uint8Array, maxEdgePx: number): Promise<Buffer | null> {
   // Loaded on demand, so that functions which handle no images start without the native module.
   const { default: sharp } = await import('sharp');
+  // No image is processed twice, so libvips's operation cache would only hold memory.
+  sharp.cache(false);
   try {
     return await sharp(bytes, { limitInputPixels: MAX_INPUT_PIXELS, autoOrient: true })
       .resize(maxEdgePx, maxEdgePx, { fit: 'inside', withoutEnlargement: true })

@@ -20,6 +20,7 @@ export async function openMedia(firestore: Firestore, path: string): Promise<Byt
   const size: unknown = (await firestore.doc(path).get()).get('size');
   if (typeof size !== 'number') throw new FailureError('not_found', `No media manifest at ${path}`);
 
+  const chunkCount = Math.ceil(size / MEDIA_CHUNK_BYTES);
   const cachedChunks = new Map<number, Promise<Uint8Array>>();
 
   function getChunk(chunkIndex: number): Promise<Uint8Array> {
@@ -31,6 +32,13 @@ export async function openMedia(firestore: Firestore, path: string): Promise<Byt
     return chunk;
   }
 
+  /** During a sequential read, the next chunk is fetched while the caller works on the current one. */
+  function prefetchNextChunk(chunkIndex: number): void {
+    const isSequential = cachedChunks.has(chunkIndex - 1);
+    // An error is reported when the chunk is read.
+    if (isSequential && chunkIndex + 1 < chunkCount) getChunk(chunkIndex + 1).catch(() => {});
+  }
+
   return {
     size,
     async readRange(start, end) {
@@ -39,6 +47,7 @@ export async function openMedia(firestore: Firestore, path: string): Promise<Byt
       for (let chunkIndex = Math.floor(start / MEDIA_CHUNK_BYTES); chunkIndex < endIndex; chunkIndex++) {
         const chunkStart = chunkIndex * MEDIA_CHUNK_BYTES;
         const chunk = await getChunk(chunkIndex);
+        prefetchNextChunk(chunkIndex);
         slices.push(chunk.subarray(Math.max(start - chunkStart, 0), end - chunkStart));
       }
       return Buffer.concat(slices);

@@ -1,5 +1,5 @@
-import { buildPhoto, buildZip } from '../../support/build-export-file';
 import { readEntries, readOnlyRecipe } from './read-file';
+import { buildPhoto, buildZip } from '../../support/build-export-file';
 
 describe('Paprika HTML', () => {
   const EXPECTED_RECIPE = {

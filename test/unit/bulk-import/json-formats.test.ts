@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
 
-import { buildPhoto, buildZip } from '../../support/build-export-file';
 import { readEntries, readOnlyRecipe } from './read-file';
+import { buildPhoto, buildZip } from '../../support/build-export-file';
 
 async function buildBase64Photo(widthPx: number): Promise<string> {
   return (await buildPhoto(widthPx, 8)).toString('base64');

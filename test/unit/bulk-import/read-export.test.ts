@@ -6,8 +6,8 @@ import { captureResult } from '@core/result';
 import { MAX_BULK_RECIPE_COUNT } from '@domain/capture/import-job';
 import { MAX_DOCUMENT_BYTES, MAX_NESTING_DEPTH } from '@functions/bulk-import/reading/limits';
 
-import { buildPaprikaExport, buildPhoto, buildZip, generateRecipes } from '../../support/build-export-file';
 import { readEntries, readOnlyRecipe, readSourceEntries } from './read-file';
+import { buildPaprikaExport, buildPhoto, buildZip, generateRecipes } from '../../support/build-export-file';
 
 const RECIPE = {
   '@type': 'Recipe',
@@ -121,6 +121,12 @@ describe('one bad entry', () => {
     const file = setDeclaredSize(buildZip({ 'a.json': RECIPE, 'b.json': Buffer.alloc(MEGABYTE) }), 100);
 
     expect((await readEntries(file))[1]).toMatchObject({ reason: 'damaged' });
+  });
+
+  test('with a million lines is listed as too large', async () => {
+    const entries = await readEntries({ uid: '1', name: 'Omelette', ingredients: '1 egg\n'.repeat(1_000_000) });
+
+    expect(entries).toMatchObject([{ title: 'Omelette', reason: 'too_large' }]);
   });
 
   test('in a JSON list is listed as damaged', async () => {

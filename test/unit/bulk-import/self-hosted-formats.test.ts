@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
-import { buildPhoto, buildZip } from '../../support/build-export-file';
 import { readEntries, readOnlyRecipe } from './read-file';
+import { buildPhoto, buildZip } from '../../support/build-export-file';
 
 describe('Mealie', () => {
   async function readLines(ingredients: unknown[], fields = {}): Promise<string[]> {

@@ -5,11 +5,11 @@ import type { Nutrition } from '@domain/recipes/recipe';
 import type { DraftIngredient, RecipeDraft } from '@domain/recipes/recipe-draft';
 import { normalizeTags } from '@domain/recipes/tags';
 
+import { buildSteps } from './build-steps';
+import { readMarkdownHeading, removeInlineMarkdown } from './markdown';
 import { parseMinutes, resolveTimes } from '../../drafts/durations';
 import { convertHtmlToLines } from '../../drafts/html-text';
 import { parseServings } from '../../drafts/servings';
-import { buildSteps } from './build-steps';
-import { readMarkdownHeading, removeInlineMarkdown } from './markdown';
 
 /** A recipe's values as an export writes them. Text may hold Markdown, and lists may hold empty strings. */
 interface RawRecipe {

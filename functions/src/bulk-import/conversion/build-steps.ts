@@ -1,6 +1,6 @@
+import { readMarkdownHeading, removeInlineMarkdown } from './markdown';
 import { convertHtmlToLines } from '../../drafts/html-text';
 import { assembleSteps, formatStepHeading } from '../../drafts/steps';
-import { readMarkdownHeading, removeInlineMarkdown } from './markdown';
 
 const BRACKETED_HEADING = /^\[([^[\]]+)\]$/;
 

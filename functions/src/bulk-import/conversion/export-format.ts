@@ -1,7 +1,7 @@
 import type { RecipeDraft } from '@domain/recipes/recipe-draft';
 
-import type { JsonObject } from '../../drafts/json-values';
 import type { HtmlBlock } from './html-fields';
+import type { JsonObject } from '../../drafts/json-values';
 
 /** A `url` is a data URL or a path relative to the recipe's document, where the extension may be omitted. */
 export type PhotoReference = { base64: string } | { url: string };

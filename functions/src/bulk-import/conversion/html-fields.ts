@@ -3,9 +3,9 @@ import type { AnyNode } from 'domhandler';
 
 import { cleanText } from '@core/text';
 
+import { markHeading } from './markdown';
 import { convertHtmlToLines } from '../../drafts/html-text';
 import { parseHtml } from '../../web-import/html/parse-html';
-import { markHeading } from './markdown';
 
 export type HtmlBlock = Cheerio<AnyNode>;
 

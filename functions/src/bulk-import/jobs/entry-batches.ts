@@ -1,7 +1,7 @@
 import type { ByteSource } from '@domain/media/media-store';
 
-import { readExport, type ExportEntry } from '../reading/read-export';
 import type { StoredEntry } from './job-store';
+import { readExport, type ExportEntry } from '../reading/read-export';
 
 /** Yields the entries from the index `cursor` on. `storedEntries` tell which zip members need not be read again. */
 export async function* readEntriesFrom(

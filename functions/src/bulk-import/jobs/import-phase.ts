@@ -8,13 +8,13 @@ import { deriveId } from '@domain/server/document-id';
 import { STILL_VISIBLE, toRemoteData } from '@domain/sync/remote-format';
 import { stampFields } from '@domain/sync/synced-document';
 
-import { resizeImage } from '../../media/resize-image';
-import { listMediaDocuments } from '../../media/server-media';
-import type { ReadableRecipe } from '../reading/read-export';
 import { getRecipeCollection, loadCollectionIndex, type CollectionIndex } from './collection-index';
 import { collectBatches, readEntriesFrom } from './entry-batches';
 import type { JobLease } from './job-lease';
 import { listStoredEntries, type StoredEntry, type StoredJob } from './job-store';
+import { resizeImage } from '../../media/resize-image';
+import { listMediaDocuments } from '../../media/server-media';
+import type { ReadableRecipe } from '../reading/read-export';
 
 const CONCURRENT_PHOTO_COUNT = 4;
 const MAX_COMMIT_RECIPE_COUNT = 20;

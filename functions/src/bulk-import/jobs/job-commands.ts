@@ -9,8 +9,6 @@ import { hasExpiredLease, previewEntrySchema, type ImportSummary, type PreviewEn
 import { buildMediaPath, MAX_BULK_FILE_BYTES, TEMPORARY_MEDIA_LIFETIME_MS } from '@domain/media/media-path';
 import type { CallRequest } from '@domain/server/server-api';
 
-import { openMedia, removeMedia } from '../../media/server-media';
-import type { Membership } from '../../platform/access';
 import {
   getJobCollection,
   listStoredEntries,
@@ -23,6 +21,8 @@ import {
   type StoredEntry,
   type StoredJob,
 } from './job-store';
+import { openMedia, removeMedia } from '../../media/server-media';
+import type { Membership } from '../../platform/access';
 
 /** A job that nothing has written for this long no longer blocks a new one. */
 const ABANDONMENT_TIMEOUT_MS = 60 * 60 * 1000;

@@ -1,10 +1,10 @@
 import type { ByteSource } from '@domain/media/media-store';
 
-import type { ExportEntry } from '../reading/read-export';
 import { hashDuplicateKeys, loadCollectionIndex } from './collection-index';
 import { collectBatches, readEntriesFrom } from './entry-batches';
 import type { JobLease } from './job-lease';
 import { listStoredEntries, PREVIEW_PAGE_SIZE, writePreviewPage, type StoredEntry } from './job-store';
+import type { ExportEntry } from '../reading/read-export';
 
 function classifyEntry(entry: ExportEntry, titlesByKey: Map<string, string>): StoredEntry {
   const duplicateKeys = entry.recipe ? hashDuplicateKeys(entry.recipe.fields) : [];

@@ -4,12 +4,12 @@ import * as logger from 'firebase-functions/logger';
 import { toFailure, type FailureCode } from '@core/failure';
 import { buildMediaPath } from '@domain/media/media-path';
 
-import { openMedia, removeMedia } from '../../media/server-media';
 import { runImportPhase } from './import-phase';
 import type { JobAddress } from './job-commands';
 import { acquireLease, type JobLease } from './job-lease';
 import { getJobCollection, MAX_ATTEMPT_COUNT } from './job-store';
 import { runPreviewPhase } from './preview-phase';
+import { openMedia, removeMedia } from '../../media/server-media';
 
 /** These say nothing about the file, so another run may succeed. */
 const TRANSIENT_FAILURE_CODES: FailureCode[] = ['unexpected', 'storage_read_failed'];

@@ -56,6 +56,21 @@ class ByteSourceReader extends RandomAccessReader {
     return Readable.from(this.readBlocks(start, end), { objectMode: false });
   }
 
+  /** yauzl's default builds a stream pipeline for each header, which dominates the time for a long directory. */
+  override read(
+    target: Buffer,
+    offset: number,
+    length: number,
+    position: number,
+    callback: (error: Error | null) => void,
+  ): void {
+    readBuffer(this.source, position, position + length)
+      .then((bytes) =>
+        callback(bytes.copy(target, offset) < length ? new Error('Unexpected end of the archive') : null),
+      )
+      .catch(callback);
+  }
+
   private async *readBlocks(start: number, end: number): AsyncGenerator<Buffer> {
     for (let offset = start; offset < end; offset += READ_BLOCK_BYTES) {
       yield await readBuffer(this.source, offset, Math.min(offset + READ_BLOCK_BYTES, end));

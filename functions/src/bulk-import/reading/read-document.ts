@@ -3,7 +3,9 @@ import * as logger from 'firebase-functions/logger';
 import { FailureError } from '@core/failure';
 import type { UnreadableReason } from '@domain/capture/import-job';
 
-import { isJsonObject } from '../../drafts/json-values';
+import { checkRecipeCount } from './limits';
+import { decodeText, type ExportDocument } from './list-documents';
+import { getFirstText, isJsonObject } from '../../drafts/json-values';
 import { findSchemaRecipes } from '../../drafts/schema-recipe';
 import type { ExportedRecipe, HtmlFormat, JsonFormat } from '../conversion/export-format';
 import { parseHtmlBlock } from '../conversion/html-fields';
@@ -18,8 +20,6 @@ import { recipeKeeperFormat } from '../formats/recipe-keeper';
 import { isAuxiliaryPage, readSavedPage } from '../formats/saved-page';
 import { schemaOrgFormat } from '../formats/schema-org';
 import { tandoorFormat } from '../formats/tandoor';
-import { checkRecipeCount } from './limits';
-import { decodeText, type ExportDocument } from './list-documents';
 
 /** The first match is used. schema.org comes last, because other formats share some of its keys. */
 const JSON_FORMATS: JsonFormat[] = [
@@ -33,11 +33,24 @@ const JSON_FORMATS: JsonFormat[] = [
 ];
 const HTML_FORMATS: HtmlFormat[] = [copyMeThatFormat, recipeKeeperFormat, paprikaHtmlFormat];
 
-export type DocumentItem = ExportedRecipe | { reason: UnreadableReason };
+/** Far above any real recipe. It bounds the work on an entry that the recipe limits would reject afterwards. */
+const MAX_RECIPE_JSON_LENGTH = 1_000_000;
+const PHOTO_KEY = /photo|image|thumbnail/i;
 
-function readJsonRecipe(value: unknown): ExportedRecipe | undefined {
+/** An unreadable item has a `title` only if its format was recognized. */
+export type DocumentItem = ExportedRecipe | { reason: UnreadableReason; title?: string };
+
+function omitPhotos(key: string, value: unknown): unknown {
+  return PHOTO_KEY.test(key) ? undefined : value;
+}
+
+function readJsonRecipe(value: unknown): DocumentItem | undefined {
   if (!isJsonObject(value)) return undefined;
-  return JSON_FORMATS.find((format) => format.isRecipe(value))?.readRecipe(value);
+  const format = JSON_FORMATS.find((candidate) => candidate.isRecipe(value));
+  if (format && JSON.stringify(value, omitPhotos).length > MAX_RECIPE_JSON_LENGTH) {
+    return { reason: 'too_large', title: getFirstText(value.name, value.title) };
+  }
+  return format?.readRecipe(value);
 }
 
 /** A document is one recipe, a list of recipes, an object with the list `recipes`, or a JSON-LD graph. */

@@ -34,7 +34,7 @@ type EntryContent = { title: string } & (
 export type ExportEntry = EntryPosition & EntryContent;
 
 function describeUnreadable(title: string, reason: UnreadableReason): EntryContent {
-  return { title: truncateText(cleanText(title), RECIPE_LIMITS.titleLength), recipe: null, reason };
+  return { title: truncateText(cleanText(title).toWellFormed(), RECIPE_LIMITS.titleLength), recipe: null, reason };
 }
 
 /** JSON escapes can encode an unpaired surrogate, which Firestore refuses to store. */
@@ -45,7 +45,7 @@ function replaceLoneSurrogates(_key: string, value: unknown): unknown {
 function validateItem(item: DocumentItem, { name, findRelatedEntry }: ExportDocument): EntryContent {
   // Nextcloud names every file `recipe.json`, so there the directory identifies the recipe.
   const fileName = posix.basename(name.replace(/\/recipe\.json$/, ''));
-  if ('reason' in item) return describeUnreadable(fileName, item.reason);
+  if ('reason' in item) return describeUnreadable(item.title || fileName, item.reason);
 
   const draftJson = JSON.stringify(item.draft, replaceLoneSurrogates);
   const draft: RecipeDraft = JSON.parse(draftJson);
@@ -83,7 +83,7 @@ export async function* readExport(
     const items = readDocument(document);
     checkRecipeCount(index + items.length);
     for (const item of items) {
-      if ('reason' in item) reasons.add(item.reason);
+      if ('reason' in item && item.title === undefined) reasons.add(item.reason);
       else hasKnownFormat = true;
       yield { index: index++, memberIndex: document.memberIndex, ...validateItem(item, document) };
     }

@@ -2,9 +2,9 @@ import { unescape } from 'node:querystring';
 
 import { MAX_IMAGE_EDGE_PX } from '@domain/media/media-path';
 
+import type { ExportDocument } from './list-documents';
 import { resizeImage } from '../../media/resize-image';
 import type { PhotoReference } from '../conversion/export-format';
-import type { ExportDocument } from './list-documents';
 
 const MAX_SOURCE_PHOTO_BYTES = 30 * 1024 * 1024;
 /** The declared media type is ignored: exports get it wrong, and the decoder detects the format. */
