@@ -68,14 +68,18 @@ function hasLeadingLabels(text: string): boolean {
   return !leadingAmount || Boolean(colon);
 }
 
+/** Drops values per 100 g. Where their column precedes that of the servings, the values cannot be told apart. */
+function selectServingText(text: string): string {
+  const [, textAfter100Grams] = text.split(PER_100_GRAMS, 2);
+  if (textAfter100Grams === undefined) return text;
+  const servingIndex = text.search(PER_SERVING);
+  const isSecondColumn = PER_SERVING.test(textAfter100Grams.replace(/\d.*/, ''));
+  return servingIndex < 0 || isSecondColumn ? '' : text.slice(servingIndex);
+}
+
 /** Reads values per serving from text such as "Calories: 420, Fat: 12 g" or "ca. 420 kcal, 18 g E, 12 g F, 50 g KH". */
 export function parseNutritionText(text: string): Nutrition | null {
-  const foldedText = foldText(text).replace(FAT_SUBTYPE, 'subtype').replace(SERVING_COUNT, '');
-  const servingIndex = foldedText.search(PER_SERVING);
-  const hasValuesPer100Grams = PER_100_GRAMS.test(foldedText);
-  if (hasValuesPer100Grams && servingIndex < 0) return null;
-  const servingText = hasValuesPer100Grams ? foldedText.slice(servingIndex) : foldedText;
-
+  const servingText = selectServingText(foldText(text)).replace(FAT_SUBTYPE, 'subtype').replace(SERVING_COUNT, '');
   const isLabelFirst = hasLeadingLabels(servingText);
   const buildPattern = (label: string) =>
     new RegExp(isLabelFirst ? `\\b(?:${label})${LABEL_SUFFIX}${AMOUNT}` : `${AMOUNT} ?(?:${GRAMS} )?(?:${label})\\b`);

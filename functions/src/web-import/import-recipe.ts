@@ -5,10 +5,10 @@ import { RECIPE_LIMITS } from '@domain/recipes/recipe';
 import type { RecipeDraft } from '@domain/recipes/recipe-draft';
 import type { CallResponse } from '@domain/server/server-api';
 
-import { resizeImage } from '../media/resize-image';
 import type { FetchPolicy } from './fetch-policy';
 import { fetchResource, type FetchOptions } from './fetch-resource';
 import { readRecipePage } from './read-recipe-page';
+import { resizeImage } from '../media/resize-image';
 
 const MAX_DOWNLOAD_BYTES = 10 * 1024 * 1024;
 const MAX_DRAFT_LENGTH = 200_000;

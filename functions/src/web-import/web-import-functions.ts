@@ -3,10 +3,10 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { FailureError } from '@core/failure';
 import { extractWebUrl } from '@domain/capture/source-url';
 
+import type { FetchPolicy } from './fetch-policy';
 import { requireMembership } from '../platform/access';
 import { defineCallable } from '../platform/define-callable';
 import { enforceRateLimit, type RateLimit } from '../platform/rate-limit';
-import type { FetchPolicy } from './fetch-policy';
 
 const IMPORT_RATE_LIMIT: RateLimit = { action: 'importWeb', maxCount: 120, windowMs: 60 * 60 * 1000 };
 

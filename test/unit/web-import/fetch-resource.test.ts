@@ -5,8 +5,8 @@ import { gzipSync } from 'node:zlib';
 import { PUBLIC_FETCH_POLICY } from '@functions/web-import/fetch-policy';
 import { fetchResource, type FetchOptions } from '@functions/web-import/fetch-resource';
 
-import { LOOPBACK_ONLY_FETCH_POLICY } from '../../../dev/sample-site/fetch-policies';
 import { redirectTo, respondWith, startLoopbackServer, type LoopbackServer } from './loopback-server';
+import { LOOPBACK_ONLY_FETCH_POLICY } from '../../../dev/sample-site/fetch-policies';
 
 const OPTIONS: FetchOptions = { accept: 'text/html', maxBytes: 10_000, timeoutMs: 30_000 };
 

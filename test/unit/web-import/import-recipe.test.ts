@@ -3,9 +3,6 @@ import sharp from 'sharp';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe';
 import { importRecipe } from '@functions/web-import/import-recipe';
 
-import { LOOPBACK_ONLY_FETCH_POLICY } from '../../../dev/sample-site/fetch-policies';
-import { SAMPLE_RECIPES } from '../../../dev/sample-site/sample-recipes';
-import { startSampleSite, type SampleSite } from '../../../dev/sample-site/sample-site';
 import {
   redirectTo,
   respondWith,
@@ -13,6 +10,9 @@ import {
   startLoopbackServer,
   type LoopbackServer,
 } from './loopback-server';
+import { LOOPBACK_ONLY_FETCH_POLICY } from '../../../dev/sample-site/fetch-policies';
+import { SAMPLE_RECIPES } from '../../../dev/sample-site/sample-recipes';
+import { startSampleSite, type SampleSite } from '../../../dev/sample-site/sample-site';
 
 describe('importRecipe', () => {
   let server: LoopbackServer;

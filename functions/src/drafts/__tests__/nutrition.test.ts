@@ -45,7 +45,10 @@ describe('parseNutritionText', () => {
     expect(parseNutritionText(text)).toEqual(NUTRITION);
   });
 
-  it.each(['', 'Rich in protein', 'Per 100 g: 140 kcal, fat 4 g'])('returns null for %j', (text) => {
-    expect(parseNutritionText(text)).toBeNull();
-  });
+  it.each(['', 'Rich in protein', 'Per 100 g: 140 kcal, fat 4 g', 'Per 100 g | Per serving\nFat 4 g 12 g'])(
+    'returns null for %j',
+    (text) => {
+      expect(parseNutritionText(text)).toBeNull();
+    },
+  );
 });

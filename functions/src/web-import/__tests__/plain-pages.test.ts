@@ -46,6 +46,15 @@ describe('the ingredients of a page without structured data', () => {
     expect(readDraft(html)?.ingredients.map(({ text }) => text)).toEqual(['Mehl 200 g', 'Milch 300 ml']);
   });
 
+  it('keep two groups that have the same foods', () => {
+    expect(readDraft(`<h2>Ingredients</h2><h3>Base</h3>${LIST}<h3>Topping</h3>${LIST}`)?.ingredients).toHaveLength(8);
+  });
+
+  it('continue after a line that is written as a sentence', () => {
+    const html = '<h2>Ingredients</h2><p>200 g flour<br>300 ml milk<br>Butter, melted and left to cool.<br>2 eggs</p>';
+    expect(readDraft(html)?.ingredients).toHaveLength(4);
+  });
+
   it('keep their group headings', () => {
     const html = '<h2>Zutaten</h2><h3>Teig</h3><ul><li>200 g Mehl</ul><h3>Guss</h3><ul><li>100 g Zucker</ul>';
     expect(readDraft(html)?.ingredients).toEqual([

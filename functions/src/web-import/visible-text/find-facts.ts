@@ -1,8 +1,8 @@
 import type { RecipeDraft } from '@domain/recipes/recipe-draft';
 
+import type { PageRow } from './page-rows';
 import { findLabelledFacts } from '../../drafts/labelled-facts';
 import { parseNutritionText } from '../../drafts/nutrition';
-import type { PageRow } from './page-rows';
 
 const MAX_NUTRITION_ROW_COUNT = 30;
 

@@ -1,9 +1,9 @@
 import { RECIPE_LIMITS } from '@domain/recipes/recipe';
 import type { DraftIngredient } from '@domain/recipes/recipe-draft';
 
-import { parseHtml } from '../html/parse-html';
 import { readGroupHeading } from './find-ingredients';
 import { listPageRows, type PageRow } from './page-rows';
+import { parseHtml } from '../html/parse-html';
 
 /** The ingredients also occur in the JSON-LD, in other scripts and in the article. This many occurrences are tried. */
 const MAX_EXCERPT_COUNT = 6;

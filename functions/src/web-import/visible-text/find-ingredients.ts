@@ -3,9 +3,9 @@ import { groupIngredientLines } from '@domain/ingredients/headings';
 import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 import type { DraftIngredient } from '@domain/recipes/recipe-draft';
 
+import { hasClassHint, hasStepNumber, isSentence, type PageRow, type RowRange } from './page-rows';
 import { namesKnownFood, startsWithNumber } from '../../drafts/ingredient-lines';
 import { classifySectionLabel } from '../../drafts/section-labels';
-import { hasClassHint, hasStepNumber, isSentence, type PageRow, type RowRange } from './page-rows';
 
 const MAX_LINE_LENGTH = 250;
 const MAX_HEADING_LENGTH = 60;
@@ -16,7 +16,7 @@ const MAX_LABEL_DISTANCE = 12;
 const COPY_COUNTS = [4, 3, 2];
 const MIN_REPEATED_FRACTION = 0.8;
 const INGREDIENTS_CLASS = /ingredient|zutat/i;
-const LIST_CONTROL = /serves|servings|portion|person|yield|makes|metric|units|scale|cook mode/i;
+const LIST_CONTROL = /serves|servings|portion|person|yield|makes|metric|imperial|units|scale|cook mode/i;
 const NUTRIENT =
   /^[^\p{L}]*(?:m?g )?(?:total |saturated )?(?:kcal|calories|energy|energie|protein|fat|fett|carbs|carbohydrates?|eiwei(?:ß|ss)|kohlenhydrate)[^\p{L}]*(?:m?g|kcal|kj)?[^\p{L}]*$/iu;
 /** Lines that start with a number which is no amount: times, servings, ratings and energy. */
@@ -60,7 +60,9 @@ function endsLists(row: PageRow, previousRow: PageRow | undefined): boolean {
   if (row.isItem && row.element?.parent === previousRow?.element?.parent) return false;
   const hasInlineLabel = classifySectionLabel(row.text.replace(/:.*/, '')) !== null;
   if (hasInlineLabel || hasStepNumber(row.text)) return true;
-  return row.text.length > MAX_LINE_LENGTH || (isSentence(row.text) && !hasAmount(row));
+  if (row.text.length > MAX_LINE_LENGTH) return true;
+  const continuesList = () => hasAmount(row) || (previousRow !== undefined && namesKnownFood(row.text));
+  return isSentence(row.text) && !continuesList();
 }
 
 function listClusters(rows: PageRow[]): RowCluster[] {
@@ -114,9 +116,10 @@ function scoreCluster({ rows, isLabelled }: RowCluster): number {
 
 /** Pages repeat the list for other units, servings or screen sizes. Keeping the copies would multiply every amount. */
 function removeRepetitions(ingredients: DraftIngredient[]): DraftIngredient[] {
-  const lastWords = ingredients.map(({ text }) => foldText(text).split(' ').at(-1));
+  // The copies differ in their amounts, so lines are compared by group and last word.
+  const keys = ingredients.map(({ text, group }) => `${group} ${foldText(text).split(' ').at(-1)}`);
   const listLength = COPY_COUNTS.map((copyCount) => ingredients.length / copyCount).find((length) => {
-    const repeatedCount = lastWords.filter((word, index) => word === lastWords[index + length]).length;
+    const repeatedCount = keys.filter((key, index) => key === keys[index + length]).length;
     return length >= 3 && repeatedCount >= (ingredients.length - length) * MIN_REPEATED_FRACTION;
   });
   return ingredients.slice(0, listLength);
@@ -129,7 +132,7 @@ function readCluster(rows: PageRow[], cluster: RowCluster): DraftIngredient[] {
     if (!memberRows.has(row)) return heading ? `${heading}:` : [];
     return heading && !(row.isItem && namesKnownFood(row.text)) ? `${heading}:` : row.text;
   });
-  const ingredients = removeRepetitions(groupIngredientLines(lines));
+  const ingredients = groupIngredientLines(lines);
 
   // A heading above the list is a group only if other groups follow.
   const firstGroup = ingredients.some(({ group }) => group) ? readGroupHeading(rows[cluster.startIndex - 1]) : null;
@@ -143,5 +146,5 @@ export function findIngredients(rows: PageRow[]): IngredientSection | null {
     .filter(({ score }) => score > 0)
     .sort((first, second) => first.score - second.score)
     .at(-1);
-  return cluster ? { ...cluster, ingredients: readCluster(rows, cluster) } : null;
+  return cluster ? { ...cluster, ingredients: removeRepetitions(readCluster(rows, cluster)) } : null;
 }

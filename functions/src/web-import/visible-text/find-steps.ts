@@ -1,4 +1,3 @@
-import { assembleSteps, formatStepHeading } from '../../drafts/steps';
 import {
   hasClassHint,
   hasStepNumber,
@@ -8,6 +7,7 @@ import {
   type PageRow,
   type RowRange,
 } from './page-rows';
+import { assembleSteps, formatStepHeading } from '../../drafts/steps';
 
 const STEPS_CLASS = /instruction|direction|step|method|preparation|zubereitung/i;
 /** The number of rows, such as controls or equipment, that may precede the first step. */

@@ -4,11 +4,11 @@ import { DomUtils } from 'htmlparser2';
 import { cleanText, foldText } from '@core/text';
 import { EMPTY_DRAFT } from '@domain/recipes/recipe-draft';
 
-import type { ExtractedRecipe } from '../../drafts/schema-recipe';
 import { findFacts } from './find-facts';
 import { findIngredients } from './find-ingredients';
 import { findSteps } from './find-steps';
 import { listPageRows, type PageRow } from './page-rows';
+import type { ExtractedRecipe } from '../../drafts/schema-recipe';
 
 /** Servings and times are searched this many rows around the ingredients. Those further away belong to other recipes. */
 const FACT_DISTANCE = 60;
