@@ -1,15 +1,18 @@
-/** A rectangle in pixels of the upright page. */
-export interface Box {
+/** Coordinates are pixels of the upright, flattened page. */
+export interface RecognizedWord {
+  text: string;
   left: number;
-  top: number;
   right: number;
-  bottom: number;
+  /** The probability, from 0 to 1, of the word's least certain character. */
+  confidence: number;
 }
 
-/** One run of text. Columns and table cells that stand apart are separate lines. */
+/** One run of text on a baseline. Columns and table cells that stand apart are usually separate lines. */
 export interface RecognizedLine {
-  text: string;
-  box: Box;
+  words: RecognizedWord[];
+  centerY: number;
+  /** Approximately the font size. */
+  height: number;
 }
 
 export interface PageRecognizer {

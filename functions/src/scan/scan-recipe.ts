@@ -1,5 +1,6 @@
-import { EMPTY_DRAFT, type RecipeDraft } from '@domain/recipes/recipe-draft';
+import type { RecipeDraft } from '@domain/recipes/recipe-draft';
 
+import { buildScanDraft } from './extraction/build-scan-draft';
 import type { PageRecognizer, RecognizedLine } from './page-recognizer';
 import { validateImage } from './validate-image';
 
@@ -10,5 +11,5 @@ export async function scanRecipe(pageRecognizer: PageRecognizer, images: Uint8Ar
   // Pages are recognized one at a time, so peak memory does not depend on their count.
   const pages: RecognizedLine[][] = [];
   for (const image of images) pages.push(await pageRecognizer.recognizePage(image));
-  return { ...EMPTY_DRAFT, steps: pages.flat().map((line) => line.text) };
+  return buildScanDraft(pages);
 }

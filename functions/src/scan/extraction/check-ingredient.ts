@@ -1,0 +1,57 @@
+import type { Unit } from '@domain/ingredients/ingredient';
+import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
+
+import { joinWords } from '../layout/text-line';
+import type { RecognizedWord } from '../page-recognizer';
+
+const MIN_NUMBER_CONFIDENCE = 0.85;
+const MIN_WORD_CONFIDENCE = 0.5;
+
+/** Misreadings of the amount that starts an ingredient line, with what they most likely are. */
+const AMOUNT_CORRECTIONS: [RegExp, string][] = [
+  [/^[lI](?= |[lI] )/, '1'],
+  [/^(\d) ?[I|] |^(\d) 1 (?=\p{L})/u, '$1$2 l '],
+  [/^(\d{2,4}) 9 /, '$1 g '],
+  [/^(\d?)%(?= )/, '$1½'],
+  [/^([1-9])([1-3]\/[2-8]) /, '$1 $2 '], // "11/2"
+  [/^(\d{1,2})[.,'] (?=\p{L})/u, '$1 '], // a speck after the quantity
+];
+
+/** Amounts that no recipe prints: two fractions in a row, a digit after a fraction, a leading zero. */
+const MALFORMED_AMOUNT = /\p{No}\p{N}|^0[\d ]|^[^\p{L}\p{N}("]/u;
+
+/** The range of quantities that recipes use. "½ cup" misread as "12 cup", or "50 g" as "509", falls outside it. */
+const PLAUSIBLE_QUANTITIES = new Map<Unit | null, [minimum: number, maximum: number]>([
+  [null, [0.1, 40]],
+  ['g', [1, 3000]],
+  ['ml', [5, 3000]],
+  ['kg', [0.1, 6]],
+  ['l', [0.1, 6]],
+  ['lb', [0.1, 10]],
+  ['cup', [0.1, 10]],
+  ['tbsp', [0.25, 10]],
+  ['tsp', [0.1, 8]],
+]);
+
+function hasPlausibleAmount(text: string): boolean {
+  const { quantity, unit } = parseIngredientLine(text);
+  const range = PLAUSIBLE_QUANTITIES.get(unit);
+  if (quantity === null) return unit === null || !range;
+  return !range || (quantity >= range[0] && quantity <= range[1]);
+}
+
+function isUncertain({ text, confidence }: RecognizedWord): boolean {
+  return confidence < (/\p{N}/u.test(text) ? MIN_NUMBER_CONFIDENCE : MIN_WORD_CONFIDENCE);
+}
+
+/** Returns the text of one list item, and whether the user should compare it with the page. */
+export function checkIngredient(words: RecognizedWord[]): { text: string; isDoubtful: boolean } {
+  const recognizedText = joinWords(words).replace(/^[–-] ?|[,;]$|(?<=\p{L}{4})\.$/gu, '');
+  const text = AMOUNT_CORRECTIONS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    recognizedText,
+  );
+  const isDoubtful =
+    text !== recognizedText || words.some(isUncertain) || MALFORMED_AMOUNT.test(text) || !hasPlausibleAmount(text);
+  return { text, isDoubtful };
+}

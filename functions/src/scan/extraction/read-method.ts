@@ -1,0 +1,86 @@
+import { isFactLine, statesNutrition } from './facts';
+import { buildParagraphs, isFragment, NOTE_LABEL, type Paragraph } from './paragraphs';
+import { splitAtStepNumbers, type Passage } from './step-numbers';
+import { getInstructionShare, isNarrative, STEP_NUMBER } from './wording';
+import { classifySectionLabel, type SectionKind } from '../../drafts/section-labels';
+import { isSameBlock, type TextLine } from '../layout/text-line';
+
+/** The method starts with the first paragraph in which at least this share of the sentences are instructions. */
+const MIN_INSTRUCTION_SHARE = 0.5;
+const CONTINUATION_NOTICE = /^\W*(?:fortsetzung|weiter auf|bitte umblättern|(?:recipe )?continue[ds]\b)/i;
+
+interface Method {
+  steps: string[];
+  notes: string[];
+  nutritionText: string;
+}
+
+interface LabelledParagraph extends Paragraph {
+  section: SectionKind | null;
+}
+
+/** The method's label holds for all that follows. Any other label holds only for the block of text below it. */
+function assignSections(paragraphs: Paragraph[]): LabelledParagraph[] {
+  let mainSection: 'steps' | null = null;
+  let blockSection: SectionKind | null = null;
+
+  return paragraphs.flatMap((paragraph, index) => {
+    const { text, lines } = paragraph;
+    const label = classifySectionLabel(text);
+    if (label === 'steps') mainSection = label;
+    if (label || STEP_NUMBER.test(text) || !isSameBlock(paragraphs[index - 1]?.lines.at(-1), lines[0])) {
+      blockSection = label === 'ingredients' ? null : label;
+    }
+    if (label) return [];
+    if (NOTE_LABEL.test(text) || /^(?:TIPP?|NOTE) \p{Lu}\p{Ll}/u.test(text)) return { ...paragraph, section: 'other' };
+    if (statesNutrition(lines[0]?.text ?? '')) return { ...paragraph, section: 'nutrition' };
+    return { ...paragraph, section: blockSection ?? mainSection };
+  });
+}
+
+function findFirstStepIndex(passages: Passage[]): number {
+  const numberOneIndex = passages.findIndex(({ stepNumber }) => stepNumber === 1);
+  if (numberOneIndex >= 0) return numberOneIndex;
+  return passages.findIndex(
+    ({ text, stepNumber }) => stepNumber !== null || getInstructionShare(text) >= MIN_INSTRUCTION_SHARE,
+  );
+}
+
+/** Drops the introduction before the steps, and the quotations and stories among them. */
+function selectSteps(passages: Passage[]): string[] {
+  const firstIndex = findFirstStepIndex(passages);
+  if (firstIndex < 0) return [];
+
+  const isInstruction = ({ text, stepNumber }: Passage) => stepNumber !== null || getInstructionShare(text) > 0;
+  const method = passages
+    .slice(firstIndex, passages.findLastIndex(isInstruction) + 1)
+    .filter((passage) => isInstruction(passage) || !isNarrative(passage.text));
+
+  const steps: Passage[] = [];
+  method.forEach((passage, index) => {
+    const step = steps.at(-1);
+    const nextNumber = method.slice(index).find(({ stepNumber }) => stepNumber !== null)?.stepNumber;
+    // Text between two consecutive numbers belongs to the first of them.
+    if (passage.stepNumber === null && step?.stepNumber && nextNumber === step.stepNumber + 1) {
+      step.text += ` ${passage.text}`;
+    } else steps.push({ ...passage });
+  });
+  return steps.map(({ text }) => text.trim()).filter((text) => text !== '');
+}
+
+/** Reads the steps, tips and nutrition from the `lines` that are neither title nor ingredient list. */
+export function readMethod(lines: TextLine[]): Method {
+  const paragraphs = assignSections(buildParagraphs(lines));
+  const sentences = paragraphs.filter(
+    (paragraph) => !isFragment(paragraph) && !isFactLine(paragraph.text) && !CONTINUATION_NOTICE.test(paragraph.text),
+  );
+  const listTexts = (candidates: LabelledParagraph[], section: SectionKind | null) =>
+    candidates.filter((paragraph) => paragraph.section === section).map(({ text }) => text);
+
+  const labelledSteps = selectSteps(splitAtStepNumbers(listTexts(sentences, 'steps')));
+  return {
+    steps: labelledSteps.length > 0 ? labelledSteps : selectSteps(splitAtStepNumbers(listTexts(sentences, null))),
+    notes: listTexts(sentences, 'other'),
+    nutritionText: listTexts(paragraphs, 'nutrition').join(' '),
+  };
+}

@@ -1,0 +1,80 @@
+/** What the wording of a text says about its role in a recipe. */
+import { foldText } from '@core/text';
+import { identifyFood } from '@domain/foods/identify-food';
+import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
+import { removeListMarker } from '@domain/ingredients/parser/list-marker';
+import { listPurchases } from '@domain/ingredients/purchases';
+
+import { startsWithNumber } from '../../drafts/ingredient-lines';
+
+const toAlternatives = (words: string) => `(?:${words.trim().split(/\s+/).join('|')})`;
+
+const ENGLISH_VERBS = toAlternatives(`
+  add adjust allow arrange assemble bake baste beat blanch blend blitz boil break bring broil brush check chill chop clean
+  coat combine continue cook cool cover crack crumble crush cut deglaze dice dip discard dissolve divide drain dredge
+  dress drizzle drop dust fill finish flip fold form fry garnish grate grease grill grind halve heat increase keep knead
+  ladle lay layer leave let lift line lower make marinate mash melt mince mix pat peel pick place poach pour preheat
+  prepare press pulse puree put reduce refrigerate remove repeat return rinse roast roll rub saute scatter scoop scrape
+  sear season serve set shape shred sift simmer slice soak soften split spoon spread sprinkle squeeze steam stir strain
+  stuff take taste tear tip toast top toss transfer trim turn use warm wash whip whisk wrap`);
+const GERMAN_VERB_STEMS = toAlternatives(`
+  back blanchier brat braun brausen deck druck dunst entfern entkern erhitz fett form fug full gar garnier geb giess
+  grill hack halbier heb heiz hobel knet koch kochel kuhl lass leg losch marinier meng misch mix nehm press purier putz
+  quirl raspel reib reich richt roll rost ruhr salz schal schicht schlag schmeck schmelz schmor schneid schwenk schwitz
+  servier setz sieb spul stell streich streu teil traufel trenn tropf tupf viertel warm wasch wend wurfel wurz zieh`);
+
+// These patterns match folded text.
+const ENGLISH_COMMAND = new RegExp(`(?:^\\W*|[,;:] )(?:(?:then|now|next|first|\\w+ly) )?${ENGLISH_VERBS}\\b(?![:-])`);
+const GERMAN_COMMAND = new RegExp(
+  `${GERMAN_VERB_STEMS}e?n(?:[,.;!]| und | oder | sie | \\(|$)|^\\w*${GERMAN_VERB_STEMS}e? (?:die|den|das|alles) |t man `,
+);
+/** Any other word that is followed by its object: "Wilt the spinach". */
+const UNLISTED_COMMAND =
+  /^(?!(?:in|on|at|for|to|as|if|of|by|all|and|but|with|from|when|while|once|after|over|since|during|like) )[a-z]+ (?:the|them|together|each) /;
+const NARRATIVE_WORDS =
+  /\b(?:i|my|me|we|our|recipe|ich|mein\w*|mir|wir|uns|unser\w*|rezept|schmeckt|schmecken|passt|passen)\b|^\W*(?:this|these|it's|diese[mnrs]?)\b/;
+
+const SENTENCE_END = /(?<!\b(?:ca|bzw|evtl|ggf|geh|gestr|Pck|Msp|Bd|approx|[tT]sp|[tT]bsp|oz|lbs?|[zB]))[.!?]["')]?$/;
+const SENTENCE_BOUNDARY = /(?<=(?:\p{Ll}{3}|\d|\)|Min|°[CF])[.!?]) (?=\p{Lu}\p{Ll}*\b)/u;
+const DURATION_OR_TEMPERATURE =
+  /^[\p{N} –-]+(?:(?:to|bis) \d+ )?(?:min|sec|sek|hour|hrs?\b|stunde|std|°|grad|degree)/iu;
+
+export const STEP_NUMBER = /^(?:\d{1,2}[.)](?: |$)|(?:step|schritt) ?\d{1,2}\b[.:]? ?)/i;
+
+export function endsSentence(text: string): boolean {
+  return SENTENCE_END.test(text);
+}
+
+export function splitSentences(text: string): string[] {
+  return text.split(SENTENCE_BOUNDARY);
+}
+
+export function hasCookingVerb(text: string): boolean {
+  const foldedText = foldText(text);
+  return ENGLISH_COMMAND.test(foldedText) || GERMAN_COMMAND.test(foldedText);
+}
+
+export function isNarrative(text: string): boolean {
+  return NARRATIVE_WORDS.test(foldText(text));
+}
+
+/** Returns the share, from 0 to 1, of the sentences of `text` that tell the cook what to do. */
+export function getInstructionShare(text: string): number {
+  const sentences = splitSentences(text);
+  const isInstruction = (sentence: string) =>
+    !isNarrative(sentence) && (hasCookingVerb(sentence) || UNLISTED_COMMAND.test(foldText(sentence)));
+  return sentences.filter(isInstruction).length / sentences.length;
+}
+
+/** Returns whether `text` starts with a number that can be the quantity of an ingredient. */
+export function startsWithQuantity(text: string): boolean {
+  const item = removeListMarker(text);
+  return (
+    !STEP_NUMBER.test(text) && startsWithNumber(item) && !DURATION_OR_TEMPERATURE.test(item) && /\p{L}/u.test(item)
+  );
+}
+
+/** Returns whether `text`, read as an ingredient line, names something that has an aisle. */
+export function namesFood(text: string): boolean {
+  return listPurchases(parseIngredientLine(text)).some(({ name }) => identifyFood(name).aisle !== null);
+}

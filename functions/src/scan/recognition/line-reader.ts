@@ -1,0 +1,27 @@
+import type { RecognizedWord } from '../page-recognizer';
+import { loadCharacterHead } from './character-head';
+import { decodeWords } from './decode-words';
+import { loadFrameEncoder } from './frame-encoder';
+import type { GrayImage } from './gray-image';
+import { deserializeWeights } from './head-weights';
+import { extractStrip, getStripScale } from './line-strip';
+import type { TextRegion } from './text-region';
+import trainedWeights from './trained-weights.json';
+
+/** Reads the words of one line. Their positions are in the frame of `region`. */
+export type LineReader = (page: GrayImage, region: TextRegion) => Promise<RecognizedWord[]>;
+
+export async function loadLineReader(): Promise<LineReader> {
+  const encodeFrames = await loadFrameEncoder();
+  const runHead = await loadCharacterHead(deserializeWeights(trainedWeights));
+
+  return async (page, region) => {
+    const { probabilities } = await runHead(await encodeFrames(extractStrip(page, region)));
+    const toRegionX = (stripX: number) => region.left + stripX * getStripScale(region);
+    return decodeWords(probabilities).map((word) => ({
+      ...word,
+      left: toRegionX(word.left),
+      right: toRegionX(word.right),
+    }));
+  };
+}

@@ -1,0 +1,59 @@
+import sharp from 'sharp';
+
+import { FailureError } from '@core/failure';
+
+import type { PageRecognizer, RecognizedLine } from '../page-recognizer';
+import { createRowLocator } from './flatten-page';
+import { toGrayImage, type GrayImage } from './gray-image';
+import { loadLineDetector } from './line-detector';
+import { loadLineReader, type LineReader } from './line-reader';
+import { orientPage } from './orient-page';
+import { padRegion, selectLineRegions } from './page-regions';
+import { refineRegion } from './refine-region';
+import { getCenterPoint, type TextRegion } from './text-region';
+
+const MAX_WORKING_EDGE_PX = 2400;
+const DETECTION_PIXEL_COUNT = 2_000_000;
+
+async function decodeImage(image: Uint8Array): Promise<GrayImage> {
+  try {
+    return await toGrayImage(
+      sharp(image, { autoOrient: true })
+        .resize(MAX_WORKING_EDGE_PX, MAX_WORKING_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
+        .flatten({ background: 'white' }),
+    );
+  } catch (error) {
+    throw new FailureError('image_invalid', `Undecodable image data: ${String(error)}`);
+  }
+}
+
+async function readRegions(page: GrayImage, regions: TextRegion[], readLine: LineReader): Promise<RecognizedLine[]> {
+  const locateRow = createRowLocator(regions, page.width / 2);
+  const lines: RecognizedLine[] = [];
+  for (const region of regions) {
+    const words = await readLine(page, padRegion(region, regions));
+    const toPageX = (x: number) => getCenterPoint(region, x).x;
+    lines.push({
+      words: words.map((word) => ({ ...word, left: toPageX(word.left), right: toPageX(word.right) })),
+      centerY: locateRow(getCenterPoint(region, (region.left + region.right) / 2)),
+      height: region.height,
+    });
+  }
+  return lines.filter(({ words }) => words.length > 0);
+}
+
+export async function loadOcrEngine(): Promise<PageRecognizer> {
+  const [detectLines, readLine] = await Promise.all([loadLineDetector(), loadLineReader()]);
+
+  return {
+    async recognizePage(image) {
+      const page = await orientPage(await decodeImage(image), detectLines, readLine);
+      const regions = selectLineRegions(await detectLines(page, DETECTION_PIXEL_COUNT));
+      return readRegions(
+        page,
+        regions.map((region) => refineRegion(page, region)),
+        readLine,
+      );
+    },
+  };
+}
