@@ -15,6 +15,7 @@ export const PORTS = {
   smtp: 2525,
   mailbox: 2580,
   metadataStub: 2581,
+  backendStatus: 2582,
 } as const;
 
 export type ServiceName = keyof typeof PORTS;

@@ -3,8 +3,13 @@ import { spawn } from 'node:child_process';
 import { isPortInUse, superviseProcess, type Service } from './backend/service';
 import { LOOPBACK_HOST, PORTS } from './ports';
 
+export interface ExpoOptions {
+  host: string;
+  useLocalMedia: boolean;
+}
+
 /** Serves the app's dev entry to browsers and phones. */
-export function startExpo({ host, useLocalMedia }: { host: string; useLocalMedia: boolean }): Promise<Service> {
+export function startExpo({ host, useLocalMedia }: ExpoOptions): Promise<Service> {
   const env = {
     ...process.env,
     EXPO_OFFLINE: '1',

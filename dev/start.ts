@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { networkInterfaces } from 'node:os';
@@ -11,7 +12,7 @@ import { TEST_LOGINS } from './backend/seed/test-logins';
 import { StartupError } from './backend/service';
 import { DEFAULT_LOG_PATH, startBackend } from './backend/start-backend';
 import { getServiceOrigin, LOOPBACK_HOST, PORTS } from './ports';
-import { startExpo } from './start-expo';
+import { startExpo, type ExpoOptions } from './start-expo';
 
 const STATE_DIRECTORY = path.join(CACHE_DIRECTORY, 'emulator-state');
 
@@ -41,10 +42,11 @@ function findLanAddress(): string {
 }
 
 /** The listeners stay registered, so that a repeated signal cannot interrupt the export of the emulators' state. */
-function waitForStopSignal(): Promise<unknown> {
-  return new Promise((resolve) => {
-    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, resolve);
-  });
+function createStopSignal(): AbortSignal {
+  const controller = new AbortController();
+  for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signalName, () => controller.abort());
+  controller.signal.addEventListener('abort', () => console.log('\nStopping…'));
+  return controller.signal;
 }
 
 function printSummary(host: string): void {
@@ -63,11 +65,24 @@ function printSummary(host: string): void {
   console.log('\nSign-in links appear here. Ctrl-C saves the data and stops everything.\n');
 }
 
+async function serveAppUntilStopped(options: ExpoOptions, stopSignal: AbortSignal): Promise<void> {
+  if (stopSignal.aborted) return;
+  const expo = await startExpo(options);
+  if (!stopSignal.aborted) {
+    printSummary(options.host);
+    await once(stopSignal, 'abort');
+  }
+  await expo.stop();
+}
+
+function deleteSavedState(): Promise<void> {
+  return rm(STATE_DIRECTORY, { recursive: true, force: true });
+}
+
 async function runDevEnvironment(): Promise<void> {
   const flags = parseFlags();
   const host = flags.lan ? findLanAddress() : LOOPBACK_HOST;
-  const hasSavedState = existsSync(STATE_DIRECTORY);
-  const stopSignal = waitForStopSignal().then(() => console.log('\nStopping…'));
+  const stopSignal = createStopSignal();
   await assertPortsFree(['app']);
 
   console.log('Starting the Firebase emulators…');
@@ -78,17 +93,16 @@ async function runDevEnvironment(): Promise<void> {
     stateDirectory: STATE_DIRECTORY,
     onMail: ({ to, link }) => console.log(`Sign-in link for ${to}: ${link}`),
   });
+  let isSeeded = existsSync(STATE_DIRECTORY);
   try {
-    // After a crash, this state would be older than what the apps have stored. A new seed signs them out instead.
-    await rm(STATE_DIRECTORY, { recursive: true, force: true });
-    if (!hasSavedState) await seedSampleData();
-
-    const expo = await startExpo({ host, useLocalMedia: flags['local-media'] });
-    printSummary(host);
-    await stopSignal;
-    await expo.stop();
+    // After a crash, the imported state would be older than what the apps hold. A new seed signs them out instead.
+    await deleteSavedState();
+    if (!isSeeded) await seedSampleData();
+    isSeeded = true;
+    await serveAppUntilStopped({ host, useLocalMedia: flags['local-media'] }, stopSignal);
   } finally {
     await backend.stop();
+    if (!isSeeded) await deleteSavedState();
   }
 }
 

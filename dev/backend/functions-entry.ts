@@ -10,7 +10,8 @@ import { getServiceOrigin, LOOPBACK_HOST, PORTS } from '../ports';
 import { DEV_FETCH_POLICY, LOOPBACK_ONLY_FETCH_POLICY } from '../sample-site/fetch-policies';
 
 // start-backend.ts sets both variables.
-const { KORBELLO_DEV_HOST, KORBELLO_FETCH_POLICY } = process.env;
+const appHost = process.env.KORBELLO_DEV_HOST;
+const fetchPolicy = process.env.KORBELLO_FETCH_POLICY === 'dev' ? DEV_FETCH_POLICY : LOOPBACK_ONLY_FETCH_POLICY;
 
 const app = initializeApp();
 
@@ -18,7 +19,7 @@ export = createFunctions({
   auth: getAuth(app),
   firestore: getFirestore(app),
   mailer: createSmtpMailer(() => ({ host: LOOPBACK_HOST, port: PORTS.smtp, from: 'Korbello <sign-in@korbello.test>' })),
-  fetchPolicy: KORBELLO_FETCH_POLICY === 'dev' ? DEV_FETCH_POLICY : LOOPBACK_ONLY_FETCH_POLICY,
+  fetchPolicy,
   pageRecognizer: createOcrPageRecognizer(),
-  getLinkOrigin: () => getServiceOrigin('app', KORBELLO_DEV_HOST),
+  getLinkOrigin: () => getServiceOrigin('app', appHost),
 });

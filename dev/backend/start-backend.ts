@@ -2,14 +2,15 @@ import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import { LOOPBACK_HOST, PORTS, type ServiceName } from '../ports';
-import { startSampleSite } from '../sample-site/sample-site';
+import { fetchBackendStatus, serveBackendStatus } from './backend-status';
 import { bundleFunctions } from './bundle-functions';
 import { reloadFunctions, startEmulators } from './emulators';
 import { startMailCatcher, type CaughtMail } from './mail-catcher';
 import { startMetadataStub } from './metadata-stub';
 import { CACHE_DIRECTORY } from './paths';
 import { assertPortsFree, assertToolsInstalled } from './prerequisites';
-import { isPortInUse, type Service } from './service';
+import { StartupError, type Service } from './service';
+import { startSampleSite } from '../sample-site/sample-site';
 
 export interface BackendOptions {
   /** Whether `importWeb` may fetch from 127.0.0.1 only. The default is true. */
@@ -35,10 +36,16 @@ const BACKEND_SERVICES: ServiceName[] = [
   'smtp',
   'mailbox',
   'metadataStub',
+  'backendStatus',
 ];
 
+/** Whether tests and benchmarks can reuse a running backend. Throws if that backend can fetch from the public web. */
 export async function isBackendRunning(): Promise<boolean> {
-  return (await Promise.all(BACKEND_SERVICES.map((service) => isPortInUse(PORTS[service])))).every(Boolean);
+  const status = await fetchBackendStatus();
+  if (status && !status.loopback_only) {
+    throw new StartupError('`npm run dev` is running with web access. Stop it, or start it with `-- --loopback-only`.');
+  }
+  return status !== null;
 }
 
 /** Starts the Auth, Firestore and Functions emulators, the mail catcher and the sample site. */
@@ -74,6 +81,7 @@ export async function startBackend(options: BackendOptions = {}): Promise<Servic
         },
       }),
     );
+    services.push(await serveBackendStatus({ loopback_only: loopbackOnly }));
   } catch (error) {
     await stop();
     throw error;

@@ -5,8 +5,8 @@ import { createFailure, createSuccess, type Result } from '@core/result';
 import { FUNCTIONS_REGION } from '@domain/server/region';
 import { SERVER_CALLS, type CallName, type CallRequest, type CallResponse } from '@domain/server/server-api';
 
-import { getServiceOrigin, PROJECT_ID } from '../../dev/ports';
 import type { TestSession } from './accounts';
+import { getServiceOrigin, PROJECT_ID } from '../../dev/ports';
 
 const responseBodySchema = z.union([
   z.object({ error: z.object({ details: z.object({ code: z.enum(FAILURE_CODES) }) }) }),

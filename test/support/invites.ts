@@ -2,10 +2,10 @@ import { unwrapResult } from '@core/result';
 import { getInviteReference } from '@functions/households/household-documents';
 import { hashToken } from '@functions/platform/link-token';
 
-import { getAdminFirestore } from '../../dev/backend/admin';
 import type { TestSession } from './accounts';
 import { callFunction } from './call-function';
 import { getLinkToken } from './mailbox';
+import { getAdminFirestore } from '../../dev/backend/admin';
 
 export interface TestInvite {
   url: string;

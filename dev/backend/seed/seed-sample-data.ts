@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { resizeImage } from '@functions/media/resize-image';
-import { putMedia } from '@functions/media/server-media';
-import type { Membership } from '@functions/platform/access';
 import { buildMediaPath, getThumbnailPath, THUMBNAIL_EDGE_PX } from '@domain/media/media-path';
 import { buildRecipeFields } from '@domain/recipes/build-recipe';
 import { STILL_VISIBLE, toRemoteData } from '@domain/sync/remote-format';
 import { stampFields } from '@domain/sync/synced-document';
+import { resizeImage } from '@functions/media/resize-image';
+import { putMedia } from '@functions/media/server-media';
+import type { Membership } from '@functions/platform/access';
 
 import { getServiceOrigin } from '../../ports';
 import { renderSamplePhoto } from '../../sample-site/sample-photos';

@@ -1,7 +1,7 @@
-import { setDisplayName } from '../households/memberships';
-import { defineCallable } from '../platform/define-callable';
 import { deleteAccount } from './delete-account';
 import { redeemSignInToken, sendSignInLink, type SignInServices } from './sign-in-link';
+import { setDisplayName } from '../households/memberships';
+import { defineCallable } from '../platform/define-callable';
 
 export function createAccountFunctions(services: SignInServices) {
   const { auth, firestore, mailer } = services;

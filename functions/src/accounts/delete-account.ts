@@ -1,12 +1,12 @@
 import type { Auth } from 'firebase-admin/auth';
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 
+import { getSessionCutoff } from './sessions';
 import { readHousehold } from '../households/household-documents';
 import { closeHousehold } from '../households/household-lifecycle';
 import { endMembership } from '../households/memberships';
 import { getUserReference, requireSession } from '../platform/access';
 import type { Caller } from '../platform/define-callable';
-import { getSessionCutoff } from './sessions';
 
 /** Longer than the hour for which an ID token is valid. */
 const TOMBSTONE_LIFETIME_MS = 2 * 60 * 60 * 1000;

@@ -6,14 +6,14 @@ import { FailureError } from '@core/failure';
 import { userProfileSchema } from '@domain/account/user-profile';
 import type { CallRequest, CallResponse } from '@domain/server/server-api';
 
+import { getSessionCutoff, waitForSessionCutoff } from './sessions';
+import { buildSignInMail } from './sign-in-mail';
 import { revokeOpenInvites } from '../households/invites';
 import { getUserReference } from '../platform/access';
 import type { Caller } from '../platform/define-callable';
 import { buildLink, generateToken, hashToken } from '../platform/link-token';
 import type { Mailer } from '../platform/mailer';
 import { enforceRateLimit, type RateLimit } from '../platform/rate-limit';
-import { getSessionCutoff, waitForSessionCutoff } from './sessions';
-import { buildSignInMail } from './sign-in-mail';
 
 export interface SignInServices {
   auth: Auth;

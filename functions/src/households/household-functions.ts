@@ -1,11 +1,11 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { onDocumentDeleted } from 'firebase-functions/v2/firestore';
 
-import { defineCallable } from '../platform/define-callable';
-import { buildLink } from '../platform/link-token';
 import { createHousehold, deleteHousehold, purgeHousehold } from './household-lifecycle';
 import { createInvite, joinHousehold, previewInvite, revokeInvite } from './invites';
 import { leaveHousehold, removeMember, transferOwnership } from './memberships';
+import { defineCallable } from '../platform/define-callable';
+import { buildLink } from '../platform/link-token';
 
 export interface HouseholdServices {
   firestore: Firestore;

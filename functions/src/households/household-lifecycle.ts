@@ -3,8 +3,6 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { FailureError } from '@core/failure';
 import type { CallRequest } from '@domain/server/server-api';
 
-import { requireSession, type Membership } from '../platform/access';
-import type { Caller } from '../platform/define-callable';
 import {
   deleteMembership,
   getHouseholdReference,
@@ -13,6 +11,8 @@ import {
   writeHousehold,
 } from './household-documents';
 import { revokeOpenInvites } from './invites';
+import { requireSession, type Membership } from '../platform/access';
+import type { Caller } from '../platform/define-callable';
 
 /** Returns the id of the new household. */
 export function createHousehold(

@@ -4,10 +4,6 @@ import { FailureError } from '@core/failure';
 import { INVITE_LIFETIME_DAYS, inviteSchema, MAX_MEMBER_COUNT, type Invite } from '@domain/household/household';
 import type { CallRequest, CallResponse } from '@domain/server/server-api';
 
-import { findSession, requireMembership, requireSession } from '../platform/access';
-import type { Caller } from '../platform/define-callable';
-import { generateToken, hashToken } from '../platform/link-token';
-import { enforceRateLimit, type RateLimit } from '../platform/rate-limit';
 import {
   getInviteReference,
   queryInvites,
@@ -15,6 +11,10 @@ import {
   requireOwnership,
   writeMembership,
 } from './household-documents';
+import { findSession, requireMembership, requireSession } from '../platform/access';
+import type { Caller } from '../platform/define-callable';
+import { generateToken, hashToken } from '../platform/link-token';
+import { enforceRateLimit, type RateLimit } from '../platform/rate-limit';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

@@ -2,8 +2,6 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { FailureError } from '@core/failure';
 
-import { getUserReference, requireMembership, requireSession, type Membership } from '../platform/access';
-import type { Caller } from '../platform/define-callable';
 import {
   deleteMembership,
   getHouseholdReference,
@@ -12,6 +10,8 @@ import {
   requireOwnership,
 } from './household-documents';
 import { revokeOpenInvites } from './invites';
+import { getUserReference, requireMembership, requireSession, type Membership } from '../platform/access';
+import type { Caller } from '../platform/define-callable';
 
 function assertMember(memberIds: string[], userId: string): void {
   if (!memberIds.includes(userId)) throw new FailureError('not_found', `User ${userId} is not a member`);
