@@ -5,10 +5,9 @@ import { indexPantryStock } from '@domain/pantry/pantry-stock';
 import { createAisleResolver } from '@domain/shopping/aisle-choice';
 import { buildSortedLayout, updatePinnedLayout, type ListLayout } from '@domain/shopping/list-layout';
 import { buildShoppingRows, type ShoppingRow } from '@domain/shopping/shopping-row';
+import { LIST_COLLECTIONS } from '@domain/sync/collections';
 
 import type { WorkspaceContext } from '../workspace-context';
-
-const LIST_COLLECTIONS = ['shopping_shares', 'aisle_choices', 'pantry_items'] as const;
 
 interface ListViewState extends ListLayout {
   rows: ShoppingRow[];

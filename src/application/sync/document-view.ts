@@ -40,6 +40,8 @@ export function createDocumentView() {
     return changes.reduce((document, change) => mergeDocuments(document, change.document), mirror.get(key));
   }
 
+  const isDeleted = (address: DocumentAddress) => getDocument(address)?.fields.deleted === true;
+
   function refreshRecord<Name extends CollectionName>(collection: Name, id: string): void {
     const document = getDocument({ collection, id });
     const decodedRecord = document && decodeRecord(collection, id, document);
@@ -66,8 +68,9 @@ export function createDocumentView() {
 
   return {
     getDocument,
-    hasRecord: ({ collection, id }: DocumentAddress) => records[collection].has(id),
-    isDeleted: (address: DocumentAddress) => getDocument(address)?.fields.deleted === true,
+    isDeleted,
+    /** False for a document that is absent, incomplete or invalid. */
+    isReadable: (address: DocumentAddress) => records[address.collection].has(address.id) || isDeleted(address),
 
     mergeIntoMirror(entry: DocumentEntry): void {
       const key = getDocumentKey(entry);
@@ -75,6 +78,11 @@ export function createDocumentView() {
       if (mergedDocument === mirror.get(key)) return;
       mirror.set(key, mergedDocument);
       refreshRecord(entry.collection, entry.id);
+    },
+
+    removeFromMirror(address: DocumentAddress): void {
+      mirror.delete(getDocumentKey(address));
+      refreshRecord(address.collection, address.id);
     },
 
     addChange: (change: QueuedChange) => setChanges(change, [...listOtherChanges(change), change]),

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { groupBy } from '@core/collections';
 import type { Failure } from '@core/failure';
 import { captureResult, createFailure, type Result } from '@core/result';
 import type { DeviceClock } from '@domain/device/device-ports';
@@ -7,6 +8,7 @@ import type { KeyValueStore } from '@domain/device/key-value-store';
 import {
   COLLECTION_NAMES,
   decodeRecord,
+  getDocumentKey,
   getVisibleUntil,
   HIDDEN_RETENTION_MS,
   type CollectionName,
@@ -19,8 +21,8 @@ import { getNewestStampTime, mergeDocuments, stampFields, type Fields } from '@d
 
 import { createDocumentView, type RecordMaps } from './document-view';
 import { createMirrorStorage, type StoredDocument } from './mirror-storage';
-import { createQueueStorage, type QueuedChange } from './queue-storage';
-import { CLOCK_TOLERANCE_MS, createServerClock } from './server-clock';
+import { countActions, createQueueStorage, type QueuedChange } from './queue-storage';
+import { CLOCK_TOLERANCE_MS, createServerClock, type ClockSample } from './server-clock';
 import { toWriteFailure } from '../storage/json-storage';
 
 const DEVICE_ID_LENGTH = 12;
@@ -29,7 +31,10 @@ export interface ReplicaState {
   records: RecordMaps;
   /** The collections that have been read from storage and have been fetched in full at least once. */
   completeCollections: readonly CollectionName[];
+  /** The number of user actions that have queued changes. */
   pendingCount: number;
+  /** Changes that the server refused. They stay queued and are tried again on each new connection. */
+  refusedChanges: readonly QueuedChange[];
   /** The server time of the last contact. */
   lastSyncedAt: number | null;
 }
@@ -44,6 +49,16 @@ export interface ReplicaDependencies {
 
 export type LocalReplica = ReturnType<typeof createLocalReplica>;
 
+/** Edits of one document would get equal stamps, so they are combined, and the later one wins. */
+function combineEdits(edits: readonly DocumentEdit[]): (DocumentAddress & { fields: Fields })[] {
+  const nonEmptyEdits = edits.filter((edit) => Object.keys(edit.fields).length > 0);
+  return [...groupBy(nonEmptyEdits, getDocumentKey).values()].map((documentEdits) => ({
+    collection: documentEdits[0].collection,
+    id: documentEdits[0].id,
+    fields: Object.fromEntries(documentEdits.flatMap((edit) => Object.entries(edit.fields))),
+  }));
+}
+
 /** The household's data on this device. Every operation takes effect in memory at once and is then made durable. */
 export function createLocalReplica({ scope, storage, deviceClock, createId, reportFailure }: ReplicaDependencies) {
   const mirrorStorage = createMirrorStorage(storage, scope);
@@ -54,14 +69,18 @@ export function createLocalReplica({ scope, storage, deviceClock, createId, repo
   const deviceId = createId().slice(-DEVICE_ID_LENGTH);
   const cursors = new Map<CollectionName, number | undefined>();
   const loadedCollections = new Set<CollectionName>();
+  const refusedChangeIds = new Set<string>();
+  const unsavedChangeIds = new Set<string>();
   let mirrorWrites = Promise.resolve();
   let hasMirrorWriteFailed = false;
   let isClosed = false;
 
+  const selectChanges = (ids: Set<string>) => view.listChanges().filter((change) => ids.has(change.change_id));
   const computeState = (): ReplicaState => ({
     records: view.getRecords(),
     completeCollections: [...loadedCollections].filter((collection) => cursors.get(collection) !== undefined),
-    pendingCount: view.listChanges().length,
+    pendingCount: countActions(view.listChanges()),
+    refusedChanges: selectChanges(refusedChangeIds),
     lastSyncedAt: clock.getState().last_synced_at,
   });
   const store = createStore(computeState);
@@ -83,10 +102,18 @@ export function createLocalReplica({ scope, storage, deviceClock, createId, repo
     return mirrorWrites;
   }
 
-  function stampChange(changeId: string, { collection, id }: DocumentAddress, fields: Fields): QueuedChange {
-    const updatedAt = Math.max(clock.getTime(), getNewestStampTime(view.getDocument({ collection, id })) + 1);
-    const document = stampFields(fields, { updated_at: updatedAt, device_id: deviceId });
-    return { change_id: changeId, collection, id, document };
+  /** Also saves the queued changes whose earlier write failed, since `changes` may depend on them. */
+  async function saveChanges(changes: QueuedChange[]): Promise<Result> {
+    const changesToSave = [...selectChanges(unsavedChangeIds), ...changes];
+    unsavedChangeIds.clear();
+    const result = await runWrite(() => queueStorage.saveChanges(changesToSave));
+    if (!result.ok) changesToSave.forEach((change) => unsavedChangeIds.add(change.change_id));
+    return result;
+  }
+
+  function stampChange(change: Omit<QueuedChange, 'document'>, fields: Fields): QueuedChange {
+    const updatedAt = Math.max(clock.getTime(), getNewestStampTime(view.getDocument(change)) + 1);
+    return { ...change, document: stampFields(fields, { updated_at: updatedAt, device_id: deviceId }) };
   }
 
   function isValidChange(change: QueuedChange): boolean {
@@ -105,17 +132,21 @@ export function createLocalReplica({ scope, storage, deviceClock, createId, repo
         continue;
       }
       if (document) view.mergeIntoMirror({ ...address, document });
-      if (!document || !(view.hasRecord(address) || view.isDeleted(address))) corruptAddresses.push(address);
+      if (document && view.isReadable(address)) continue;
+      // The refetched document has the same stamps, so merging alone would keep the corrupt values.
+      if (document) view.removeFromMirror(address);
+      corruptAddresses.push(address);
     }
     if (expiredAddresses.length > 0) void enqueueMirrorWrite(() => mirrorStorage.removeDocuments(expiredAddresses));
     if (corruptAddresses.length > 0) void enqueueMirrorWrite(() => mirrorStorage.quarantineDocuments(corruptAddresses));
   }
 
-  /** Also picks up the changes that another browser tab queued. */
   async function loadQueue(): Promise<void> {
-    const { changes, corruptCount } = await queueStorage.loadChanges();
+    const { changes, corruptEntries } = await queueStorage.loadChanges();
     changes.forEach(view.addChange);
-    if (corruptCount > 0) reportFailure({ code: 'storage_read_failed', detail: `${corruptCount} corrupt changes` });
+    if (corruptEntries.length === 0) return;
+    await runWrite(() => queueStorage.quarantineEntries(corruptEntries));
+    reportFailure({ code: 'storage_read_failed', detail: `${corruptEntries.length} queued changes are corrupt` });
   }
 
   /** Merges documents from the server. `afterSave` runs only once they are durable. */
@@ -132,7 +163,6 @@ export function createLocalReplica({ scope, storage, deviceClock, createId, repo
 
   return {
     store,
-    loadQueue,
     listChanges: view.listChanges,
     getDocument: view.getDocument,
     isDeleted: view.isDeleted,
@@ -146,12 +176,12 @@ export function createLocalReplica({ scope, storage, deviceClock, createId, repo
         loadQueue(),
         ...COLLECTION_NAMES.map(async (name) => cursors.set(name, await mirrorStorage.loadCursor(name))),
       ]);
-      if (clockState) clock.restoreState(clockState);
+      if (clockState) clock.setState(clockState);
     },
 
-    async loadCollection(collection: CollectionName): Promise<void> {
-      await mirrorStorage.loadCollection(collection, restoreDocuments);
-      loadedCollections.add(collection);
+    async loadCollections(collections: readonly CollectionName[]): Promise<void> {
+      await Promise.all(collections.map((collection) => mirrorStorage.loadCollection(collection, restoreDocuments)));
+      collections.forEach((collection) => loadedCollections.add(collection));
       publishState();
     },
 
@@ -160,20 +190,26 @@ export function createLocalReplica({ scope, storage, deviceClock, createId, repo
      * the changes stay in memory, from where they can still be delivered.
      */
     async applyEdits(edits: readonly DocumentEdit[]): Promise<Result> {
-      const changes = edits.map((edit) => stampChange(createId(), edit, edit.fields));
+      const actionId = createId();
+      const changes = combineEdits(edits).map(({ fields, ...address }) =>
+        stampChange({ change_id: createId(), action_id: actionId, ...address }, fields),
+      );
       if (!changes.every(isValidChange)) {
         reportFailure({ code: 'invalid_input' });
         return createFailure('invalid_input', 'An edit does not match the schema of its collection');
       }
       changes.forEach(view.addChange);
-      const saved = runWrite(() => queueStorage.saveChanges(changes));
+      const saved = saveChanges(changes);
       publishState();
       return saved;
     },
 
-    /** Corrects the clock, and restamps the queued changes that turn out to lie in the future. */
-    async calibrateClock(serverTime: number, roundTripMs: number): Promise<void> {
-      clock.calibrateOffset(serverTime, roundTripMs);
+    /** Corrects the clock, adopts the changes of other browser tabs, and restamps those that lie in the future. */
+    async prepareQueue(sample: ClockSample): Promise<void> {
+      clock.calibrateOffset(sample);
+      // Acknowledged changes must have left the durable queue before it is read.
+      await mirrorWrites;
+      await loadQueue();
       const latestPlausibleTime = clock.getTime() + CLOCK_TOLERANCE_MS;
       const futureChanges = view
         .listChanges()
@@ -181,12 +217,12 @@ export function createLocalReplica({ scope, storage, deviceClock, createId, repo
 
       futureChanges.forEach(view.removeChange);
       const clampedChanges = futureChanges.map((change) => {
-        const clampedChange = stampChange(change.change_id, change, change.document.fields);
+        const clampedChange = stampChange(change, change.document.fields);
         view.addChange(clampedChange);
         return clampedChange;
       });
       publishState();
-      await runWrite(() => queueStorage.saveChanges(clampedChanges));
+      await saveChanges(clampedChanges);
     },
 
     receiveSnapshot(collection: CollectionName, entries: DocumentEntry[], cursor: number | null): Promise<void> {
@@ -204,10 +240,20 @@ export function createLocalReplica({ scope, storage, deviceClock, createId, repo
       return receiveDocuments(results, () => queueStorage.removeChanges(changes));
     },
 
-    discardChanges(changes: QueuedChange[]): Promise<Result> {
-      changes.forEach(view.removeChange);
+    recordRefusal(change: QueuedChange): void {
+      refusedChangeIds.add(change.change_id);
       publishState();
-      return runWrite(() => queueStorage.removeChanges(changes));
+    },
+
+    /** Discarding the creation of a document also discards its later changes. */
+    discardRefusedChanges(): Promise<Result> {
+      const refusedChanges = selectChanges(refusedChangeIds);
+      refusedChanges.forEach(view.removeChange);
+      const removedKeys = new Set(refusedChanges.filter((change) => !view.isReadable(change)).map(getDocumentKey));
+      const orphanedChanges = view.listChanges().filter((change) => removedKeys.has(getDocumentKey(change)));
+      orphanedChanges.forEach(view.removeChange);
+      publishState();
+      return runWrite(() => queueStorage.removeChanges([...refusedChanges, ...orphanedChanges]));
     },
 
     async listQuarantined(collection: CollectionName): Promise<DocumentAddress[]> {
@@ -218,10 +264,10 @@ export function createLocalReplica({ scope, storage, deviceClock, createId, repo
     replaceQuarantined: (addresses: DocumentAddress[], entries: DocumentEntry[]) =>
       receiveDocuments(entries, () => mirrorStorage.removeQuarantined(addresses)),
 
-    /** Accepts no further mirror writes and resolves when the running ones have ended. */
-    close(): Promise<void> {
+    /** Accepts no further mirror writes and resolves when the running writes have ended. */
+    async close(): Promise<void> {
       isClosed = true;
-      return mirrorWrites;
+      await Promise.all([mirrorWrites, saveChanges([])]);
     },
   };
 }

@@ -39,16 +39,26 @@ function isExactlyCovered(need: NewShareFields, shares: readonly Share[]): boole
   return shares.length > 0 && !subtractAmounts(need, shares) && !subtractAmounts(sumAmounts(shares), [need]);
 }
 
-/** Compares what a meal needs with the shares it has. Checked shares count as bought and are never dropped. */
-function reconcileShares(needs: NewShareFields[], shares: readonly Share[], recipeId: string): Reconciliation {
-  const usableShares = shares.filter((share) => isShareChecked(share) || share.source?.recipe_id === recipeId);
+function isForCurrentRecipe(share: Share, entry: PlanEntry): boolean {
+  return share.source?.recipe_id === entry.recipe_id;
+}
+
+/**
+ * Compares what a meal needs with the shares it has. Checked shares count as bought and are never dropped.
+ * An amount that a member entered stays until the meal's servings change.
+ */
+function reconcileShares(needs: NewShareFields[], shares: readonly Share[], entry: PlanEntry): Reconciliation {
+  const usableShares = shares.filter((share) => isShareChecked(share) || isForCurrentRecipe(share, entry));
   const sharesByNeed = groupBy(usableShares, getNeedKey);
   const currentShares = new Set(shares.filter(isShareChecked));
   const missingShares: NewShareFields[] = [];
 
   for (const need of needs) {
     const needShares = sharesByNeed.get(getNeedKey(need)) ?? [];
-    if (isExactlyCovered(need, needShares)) {
+    const hasEditedAmount = needShares.some(
+      (share) => share.isAmountEdited && isForCurrentRecipe(share, entry) && share.source?.servings === entry.servings,
+    );
+    if (hasEditedAmount || isExactlyCovered(need, needShares)) {
       needShares.forEach((share) => currentShares.add(share));
       continue;
     }
@@ -59,20 +69,37 @@ function reconcileShares(needs: NewShareFields[], shares: readonly Share[], reci
   return { missingShares, outdatedShares: shares.filter((share) => !currentShares.has(share)) };
 }
 
-/** Adds `missingShares` as the entry's next round, under ids that every device derives alike. */
+function deriveShareId(entry: PlanEntry, need: NewShareFields, round: number): string {
+  return deriveId(entry.id, entry.recipe_id, getNeedKey(need), round);
+}
+
+/**
+ * Rounds are counted for each need, so two devices agree even when one of them has added other needs in between.
+ * A need with no known share starts at the entry's count, because its earlier shares may have expired on this device.
+ */
+function findNextRound(entry: PlanEntry, need: NewShareFields, { shares, isDeleted }: WeekShoppingInput): number {
+  function isRoundTaken(round: number): boolean {
+    const id = deriveShareId(entry, need, round);
+    return shares.has(id) || isDeleted({ collection: 'shopping_shares', id });
+  }
+
+  let nextRound = entry.shopping_round_count;
+  // A late write from an offline device can lower the count, so the search continues past it.
+  for (let round = 0; round < entry.shopping_round_count || isRoundTaken(round); round += 1) {
+    if (isRoundTaken(round)) nextRound = round + 1;
+  }
+  return nextRound;
+}
+
+/** Adds each of `missingShares` in its next round, under ids that every device derives alike. */
 function buildRoundEdits(entry: PlanEntry, missingShares: NewShareFields[], input: WeekShoppingInput): DocumentEdit[] {
   if (missingShares.length === 0) return [];
-  const getShareId = (share: NewShareFields, round: number) =>
-    deriveId(entry.id, entry.recipe_id, getNeedKey(share), round);
-  const isIdTaken = (id: string) => input.shares.has(id) || input.isDeleted({ collection: 'shopping_shares', id });
-
-  // A late write from an offline device can lower the stored count, so rounds that exist are skipped.
-  let round = entry.shopping_round_count;
-  while (missingShares.some((share) => isIdTaken(getShareId(share, round)))) round += 1;
+  const additions = missingShares.map((share) => ({ share, round: findNextRound(entry, share, input) }));
+  const roundCount = Math.max(entry.shopping_round_count, ...additions.map(({ round }) => round + 1));
 
   return [
-    ...missingShares.map((share) => buildShareEdit(getShareId(share, round), share)),
-    { collection: 'plan_entries', id: entry.id, fields: { shopping_round_count: round + 1 } },
+    ...additions.map(({ share, round }) => buildShareEdit(deriveShareId(entry, share, round), share)),
+    { collection: 'plan_entries', id: entry.id, fields: { shopping_round_count: roundCount } },
   ];
 }
 
@@ -86,7 +113,7 @@ function planMealShopping(
   shares: Share[],
   input: WeekShoppingInput,
 ): WeekShopping {
-  const isBought = shares.length > 0 && !shares.some(isShareVisible);
+  const isBought = shares.some((share) => isForCurrentRecipe(share, entry)) && !shares.some(isShareVisible);
   if (isBought && !input.includesBoughtMeals) {
     return { edits: [], addedShareCount: 0, boughtMealCount: 1, hasOmittedWater: false };
   }
@@ -95,7 +122,7 @@ function planMealShopping(
   const { shares: needs, hasOmittedWater } = buildRecipeShares(recipe, addition, input.stock);
   const { outdatedShares, missingShares } = isBought
     ? { outdatedShares: shares, missingShares: needs }
-    : reconcileShares(needs, shares, recipe.id);
+    : reconcileShares(needs, shares, entry);
 
   return {
     edits: [...outdatedShares.map(buildDeleteEdit), ...buildRoundEdits(entry, missingShares, input)],

@@ -37,6 +37,8 @@ export function buildAmountEdit(share: Share, amount: Amount, newShareId: string
   const increase = isComparable && isShareChecked(share) ? subtractAmounts(amount, [share]) : null;
   if (!increase) return buildShareEdit(share.id, { quantity: amount.quantity, unit: amount.unit });
 
-  const { name, note, aisle, source } = share;
+  const { name, note, aisle } = share;
+  // The plan entry does not need the increase, so "Shop for this week" would drop a share that names the entry.
+  const source = share.source && { ...share.source, plan_entry_id: null };
   return buildShareEdit(newShareId, { ...increase, name, note, aisle, source, in_pantry: false });
 }

@@ -51,7 +51,7 @@ export interface CheckMark {
   markedAt: number;
 }
 
-export type Share = ShareFields & { id: string; marks: CheckMark[] };
+export type Share = ShareFields & { id: string; marks: CheckMark[]; isAmountEdited?: boolean };
 
 export function buildMarkField(userId: string, value: boolean | null): MarkFields {
   return { [`${MARK_PREFIX}${userId}`]: value };
@@ -67,4 +67,9 @@ export function readMarks({ fields, stamps }: SyncedDocument): CheckMark[] {
       markedAt: stamp.updated_at,
     }))
     .sort((first, second) => compareText(first.userId, second.userId));
+}
+
+/** Only creating a share writes its name, so a newer quantity was entered by a member. */
+export function isAmountEdited({ stamps }: SyncedDocument): boolean {
+  return (stamps.quantity?.updated_at ?? 0) > (stamps.name?.updated_at ?? 0);
 }

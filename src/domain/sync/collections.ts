@@ -3,20 +3,25 @@ import { planEntryFieldsSchema, type PlanEntry } from '@domain/planning/plan-ent
 import { recipeFieldsSchema, type Recipe } from '@domain/recipes/recipe';
 import { aisleChoiceFieldsSchema, type AisleChoice } from '@domain/shopping/aisle-choice';
 import { isShareVisible } from '@domain/shopping/check-state';
-import { readMarks, shareFieldsSchema, type MarkFields, type Share } from '@domain/shopping/share';
+import { isAmountEdited, readMarks, shareFieldsSchema, type MarkFields, type Share } from '@domain/shopping/share';
 
 import { STILL_VISIBLE } from './remote-format';
 import { getNewestStampTime, type SyncedDocument } from './synced-document';
 
-/** In load order: everything that the shopping list needs comes before the recipes. */
-export const COLLECTION_NAMES = [
-  'aisle_choices',
-  'pantry_items',
-  'shopping_shares',
-  'plan_entries',
-  'recipes',
-] as const;
+/** The collections that the shopping list is derived from. */
+export const LIST_COLLECTIONS = ['shopping_shares', 'aisle_choices', 'pantry_items'] as const;
+
+/**
+ * The order of loading, pulling and pushing. The list never waits for the recipes, and a plan entry's
+ * `shopping_round_count` never reaches a device before the shares that it counts.
+ */
+export const COLLECTION_STAGES = [LIST_COLLECTIONS, ['plan_entries', 'recipes']] as const;
+export const COLLECTION_NAMES = COLLECTION_STAGES.flat();
 export type CollectionName = (typeof COLLECTION_NAMES)[number];
+
+export function isListCollection(collection: CollectionName): boolean {
+  return LIST_COLLECTIONS.some((name) => name === collection);
+}
 
 export interface RecordTypes {
   aisle_choices: AisleChoice;
@@ -26,7 +31,8 @@ export interface RecordTypes {
   recipes: Recipe;
 }
 
-type EditableFields<Name extends CollectionName> = Partial<Omit<RecordTypes[Name], 'id' | 'marks' | 'chosenAt'>> &
+type DerivedKey = 'id' | 'marks' | 'isAmountEdited' | 'chosenAt';
+type EditableFields<Name extends CollectionName> = Partial<Omit<RecordTypes[Name], DerivedKey>> &
   (Name extends 'shopping_shares' ? MarkFields : unknown);
 
 /** The fields that one user action sets on one document. */
@@ -59,7 +65,7 @@ const DECODERS: Decoders = {
   },
   shopping_shares(id, document) {
     const { data } = shareFieldsSchema.safeParse(document.fields);
-    return data && { ...data, id, marks: readMarks(document) };
+    return data && { ...data, id, marks: readMarks(document), isAmountEdited: isAmountEdited(document) };
   },
   plan_entries(id, document) {
     const { data } = planEntryFieldsSchema.safeParse(document.fields);

@@ -21,7 +21,7 @@ export interface RemoteSnapshot {
 
 export interface SnapshotObserver {
   onSnapshot(snapshot: RemoteSnapshot): void;
-  /** The subscription has ended. */
+  /** The subscription has ended or has lost its connection. */
   onError(): void;
 }
 
@@ -34,7 +34,7 @@ export interface RemoteDatabase {
   watchDocuments(collection: CollectionName, syncedAfter: number, observer: SnapshotObserver): Unsubscribe;
   /**
    * Reads, merges and writes `entries` in one transaction and returns the merged documents.
-   * Fails with `forbidden` or `invalid_input` when the server refuses the write.
+   * Fails with `forbidden` or `invalid_input` when the server refuses the write, but not for a concurrent write.
    */
   commitDocuments(entries: DocumentEntry[]): Promise<Result<DocumentEntry[]>>;
   /** Replaces the realtime channel, which otherwise stays in backoff for up to a minute after an outage. */

@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import * as realtime from 'firebase/firestore';
 import {
   collection,
@@ -13,6 +14,7 @@ import {
   startAfter,
   where,
   type Query,
+  type Transaction,
 } from 'firebase/firestore/lite';
 
 import type { Result } from '@core/result';
@@ -55,7 +57,42 @@ export function createRemoteDatabase(client: FirebaseClient, { userId, household
   const getReference = (address: DocumentAddress) =>
     doc(restFirestore, getCollectionPath(address.collection), address.id);
 
+  function writeMergedEntry(transaction: Transaction, entry: DocumentEntry, storedData: Fields): DocumentEntry {
+    const storedDocument = fromRemoteData(storedData);
+    const mergedEntry = { ...entry, document: mergeDocuments(storedDocument, entry.document) };
+    if (mergedEntry.document === storedDocument) return mergedEntry;
+
+    const metadata = {
+      household_id: householdId,
+      created_by: typeof storedData.created_by === 'string' ? storedData.created_by : userId,
+      synced_at: serverTimestamp(),
+      visible_until: getVisibleUntil(mergedEntry),
+    };
+    transaction.set(getReference(entry), toRemoteData(mergedEntry.document, metadata));
+    return mergedEntry;
+  }
+
+  /**
+   * The rules are evaluated before a transaction's preconditions, so a concurrent write by another member can fail it
+   * with `permission-denied`. A failure is therefore final only when the try before it read the same documents.
+   */
+  async function commitDocuments(entries: DocumentEntry[], previousData?: Fields[]): Promise<Result<DocumentEntry[]>> {
+    let storedData: Fields[] | undefined;
+    async function mergeEntries(transaction: Transaction): Promise<DocumentEntry[]> {
+      const snapshots = await Promise.all(entries.map((entry) => transaction.get(getReference(entry))));
+      storedData = snapshots.map((snapshot) => snapshot.data() ?? {});
+      return entries.map((entry, index) => writeMergedEntry(transaction, entry, storedData?.[index] ?? {}));
+    }
+
+    // The SDK's own retries start with a backoff of a second and skip `permission-denied`.
+    const result = await captureFirebaseResult(() => runTransaction(restFirestore, mergeEntries, { maxAttempts: 1 }));
+    const isFinal = result.ok || storedData === undefined || isDeepEqual(storedData, previousData);
+    return isFinal ? result : commitDocuments(entries, storedData);
+  }
+
   return {
+    commitDocuments,
+
     fetchServerTime: () =>
       captureFirebaseResult(async () => {
         const reference = doc(restFirestore, 'clocks', userId);
@@ -82,6 +119,7 @@ export function createRemoteDatabase(client: FirebaseClient, { userId, household
         realtime.where('synced_at', '>', realtime.Timestamp.fromMillis(syncedAfter)),
       );
       let cursor = syncedAfter;
+      let wasConfirmed = false;
 
       // Metadata changes are needed to learn that the server has confirmed an empty result.
       return realtime.onSnapshot(
@@ -92,40 +130,16 @@ export function createRemoteDatabase(client: FirebaseClient, { userId, household
             const documents = snapshot.docChanges().map((change) => change.doc);
             for (const document of documents) cursor = Math.max(cursor, document.get('synced_at').toMillis());
             const isConfirmed = !snapshot.metadata.fromCache;
-            if (!isConfirmed && documents.length === 0) return;
-            observer.onSnapshot({ entries: toEntries(collectionName, documents), cursor: isConfirmed ? cursor : null });
+            const entries = toEntries(collectionName, documents);
+            if (isConfirmed || entries.length > 0)
+              observer.onSnapshot({ entries, cursor: isConfirmed ? cursor : null });
+            else if (wasConfirmed) observer.onError();
+            wasConfirmed ||= isConfirmed;
           },
           error: observer.onError,
         },
       );
     },
-
-    commitDocuments: (entries) =>
-      captureFirebaseResult(() =>
-        runTransaction(
-          restFirestore,
-          async (transaction) => {
-            const snapshots = await Promise.all(entries.map((entry) => transaction.get(getReference(entry))));
-            return entries.map((entry, index) => {
-              const storedData = snapshots[index]?.data() ?? {};
-              const storedDocument = fromRemoteData(storedData);
-              const mergedEntry = { ...entry, document: mergeDocuments(storedDocument, entry.document) };
-              if (mergedEntry.document === storedDocument) return mergedEntry;
-
-              const metadata = {
-                household_id: householdId,
-                created_by: storedData.created_by ?? userId,
-                synced_at: serverTimestamp(),
-                visible_until: getVisibleUntil(mergedEntry),
-              };
-              transaction.set(getReference(entry), toRemoteData(mergedEntry.document, metadata));
-              return mergedEntry;
-            });
-          },
-          // The sync engine retries, with a shorter backoff than the SDK's.
-          { maxAttempts: 1 },
-        ),
-      ),
 
     resetChannel: () =>
       captureFirebaseResult(async () => {

@@ -18,6 +18,7 @@ export type CommitFault =
 export interface ServerConnection extends RemoteDatabase {
   /** Each fault applies to one commit, in the order of injection. */
   injectCommitFault(fault: CommitFault): void;
+  clearCommitFaults(): void;
   /** Delays snapshots in addition to the network's latency, so that they arrive after newer acknowledgements. */
   setSnapshotDelay(delayMs: number): void;
   /** The number of documents that fetches and snapshots have delivered. */
@@ -28,6 +29,7 @@ export function connectToServer(server: MemoryServer, network: FakeNetwork, scop
   const commitFaults: CommitFault[] = [];
   let snapshotDelayMs = 0;
   let readCount = 0;
+  let deliveries = Promise.resolve();
 
   const listDocuments = (collection: CollectionName) =>
     server.listDocuments(scope.householdId).filter((document) => document.collection === collection);
@@ -50,7 +52,6 @@ export function connectToServer(server: MemoryServer, network: FakeNetwork, scop
   function watchDocuments(collection: CollectionName, syncedAfter: number, observer: SnapshotObserver) {
     const sentDocuments = new WeakSet<ServerDocument>();
     let cursor: number | null = null;
-    let deliveries = Promise.resolve();
     let isActive = true;
 
     function sendSnapshot(): void {
@@ -67,7 +68,7 @@ export function connectToServer(server: MemoryServer, network: FakeNetwork, scop
       documents.forEach((document) => sentDocuments.add(document));
       cursor = Math.max(cursor ?? syncedAfter, ...documents.map((document) => document.syncedAt));
       const snapshot = { entries: readEntries(documents), cursor };
-      // Snapshots of one subscription arrive in order.
+      // All subscriptions share one channel, so their snapshots arrive in order.
       deliveries = Promise.all([deliveries, network.waitForLatency(), waitForDelay(snapshotDelayMs)]).then(() => {
         if (isActive) observer.onSnapshot(snapshot);
       });
@@ -107,6 +108,7 @@ export function connectToServer(server: MemoryServer, network: FakeNetwork, scop
     resetChannel: async () => createSuccess(undefined),
 
     injectCommitFault: (fault) => void commitFaults.push(fault),
+    clearCommitFaults: () => void commitFaults.splice(0),
     setSnapshotDelay(delayMs) {
       snapshotDelayMs = delayMs;
     },

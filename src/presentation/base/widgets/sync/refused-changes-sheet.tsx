@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import { countActions } from '@application/sync/queue-storage';
 import { useTranslator } from '@presentation/i18n/use-translator';
 
 import { useWorkspace } from '../../hooks/use-workspace';
@@ -10,7 +11,7 @@ import { AppText } from '../text/app-text';
 export function RefusedChangesSheet({ onClose }: { onClose(): void }) {
   const { sync } = useWorkspace();
   const { translate } = useTranslator();
-  const refusedChanges = useStore(sync.connection, (state) => state.refusedChanges);
+  const refusedChanges = useStore(sync.data, (state) => state.refusedChanges);
   const subjects = refusedChanges.map((change) => {
     const fields = sync.getDocument(change)?.fields;
     return String(fields?.title ?? fields?.name ?? translate('plan.title'));
@@ -33,7 +34,7 @@ export function RefusedChangesSheet({ onClose }: { onClose(): void }) {
     </>
   );
   return (
-    <Sheet title={translate('sync.refused', { count: refusedChanges.length })} onClose={onClose} footer={footer}>
+    <Sheet title={translate('sync.refused', { count: countActions(refusedChanges) })} onClose={onClose} footer={footer}>
       <AppText tone="muted">{translate('sync.refusedMessage')}</AppText>
       <AppText variant="strong">{[...new Set(subjects)].join(', ')}</AppText>
     </Sheet>

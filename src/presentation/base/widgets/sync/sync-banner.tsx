@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { countActions } from '@application/sync/queue-storage';
 import { formatMoment, joinParts } from '@presentation/i18n/formats';
 import { useTranslator } from '@presentation/i18n/use-translator';
 
@@ -81,7 +82,7 @@ export function SyncBanner({ column }: { column: ColumnName }) {
   const { sync, roster } = useWorkspace();
   const { translate } = useTranslator();
   const householdName = useStore(roster.store, (state) => state.household?.name);
-  const refusedCount = useStore(sync.connection, (state) => state.refusedChanges.length);
+  const refusedCount = useStore(sync.data, (state) => countActions(state.refusedChanges));
   const status = useSyncStatus();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
