@@ -1,11 +1,13 @@
-import { toByteArray } from 'base64-js';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { FailureError, toFailure, type Failure } from '@core/failure';
 import { captureResult } from '@core/result';
 import type { ImageSource } from '@domain/media/image-ports';
 import { MAX_IMAGE_BYTES } from '@domain/media/media-path';
+
+import { consumeTemporaryFile } from './temporary-file';
 
 const JPEG_QUALITY = 0.85;
 
@@ -29,18 +31,29 @@ function launchLibrary(maxCount: number) {
   });
 }
 
+/** Android's bilinear filter skips pixels when it shrinks by more than half, which breaks up small print. */
+function listResizeSteps(edgePx: number, targetEdgePx: number): number[] {
+  if (edgePx <= targetEdgePx) return [];
+  return Platform.OS === 'android' ? [...listResizeSteps(edgePx, targetEdgePx * 2), targetEdgePx] : [targetEdgePx];
+}
+
+/** Every platform applies the EXIF orientation on loading, and the saved JPEG has no location data. */
 async function compressImage(uri: string, maxEdgePx: number): Promise<Uint8Array> {
   const context = ImageManipulator.manipulate(uri);
   const original = await context.renderAsync();
-  if (Math.max(original.width, original.height) > maxEdgePx) {
-    context.resize(original.width >= original.height ? { width: maxEdgePx } : { height: maxEdgePx });
-  }
-  const resized = await context.renderAsync();
-  const { base64 = '' } = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
-  // Decoded photos take tens of megabytes of native memory, which the garbage collector does not see.
-  for (const nativeObject of [resized, original, context]) nativeObject.release();
+  const { width, height } = original;
+  // Decoded photos take tens of megabytes of native memory, so they are not left to the garbage collector.
+  original.release();
 
-  const bytes = toByteArray(base64);
+  for (const edgePx of listResizeSteps(Math.max(width, height), maxEdgePx)) {
+    context.resize(width >= height ? { width: edgePx } : { height: edgePx });
+  }
+  const resized = await context.renderAsync().finally(() => context.release());
+  const savedImage = await resized
+    .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+    .finally(() => resized.release());
+
+  const bytes = await consumeTemporaryFile(savedImage.uri);
   if (bytes.length > MAX_IMAGE_BYTES) throw new FailureError('image_too_large', `The JPEG has ${bytes.length} bytes`);
   return bytes;
 }

@@ -1,20 +1,32 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
-import { File, FileMode } from 'expo-file-system';
+import { File, FileMode, Paths } from 'expo-file-system';
 
-import type { ByteSource } from '@domain/media/media-store';
+export function openPickedFile({ name, uri }: DocumentPickerAsset) {
+  const pickedFile = new File(uri);
+  // An Android content provider may offer only a stream, so its file is copied before the first read.
+  const isProvidedContent = uri.startsWith('content:');
+  const localCopy = isProvidedContent ? new File(Paths.cache, 'picked-file') : pickedFile;
+  let copyOperation: Promise<void> | undefined;
 
-export function openPickedFile(asset: DocumentPickerAsset): ByteSource {
-  const file = new File(asset.uri);
   return {
-    size: file.size,
-    async readRange(start, end) {
-      const handle = file.open(FileMode.ReadOnly);
+    name,
+    size: pickedFile.size,
+
+    async readRange(start: number, end: number) {
+      if (isProvidedContent) copyOperation ??= pickedFile.copy(localCopy, { overwrite: true });
+      await copyOperation;
+
+      const handle = localCopy.open(FileMode.ReadOnly);
       try {
         handle.offset = start;
         return handle.readBytes(end - start);
       } finally {
         handle.close();
       }
+    },
+
+    discardCopy() {
+      if (localCopy.exists) localCopy.delete();
     },
   };
 }

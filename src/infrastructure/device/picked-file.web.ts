@@ -1,11 +1,12 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 
-import type { ByteSource } from '@domain/media/media-store';
-
-export function openPickedFile({ file, name }: DocumentPickerAsset): ByteSource {
+export function openPickedFile({ file, name }: DocumentPickerAsset) {
   if (!file) throw new Error(`The picked asset ${name} has no File object`);
   return {
+    name,
     size: file.size,
-    readRange: async (start, end) => new Uint8Array(await file.slice(start, end).arrayBuffer()),
+    readRange: async (start: number, end: number) => new Uint8Array(await file.slice(start, end).arrayBuffer()),
+    // A browser reads the original file.
+    discardCopy() {},
   };
 }

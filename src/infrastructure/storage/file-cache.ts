@@ -21,7 +21,10 @@ export function createFileCache(name: string): FileCache {
     },
     async writeFile(path, bytes) {
       directory.create({ idempotent: true });
-      getFile(path).write(bytes);
+      // `write` is not atomic. A file truncated by a full disk would otherwise count as cached from then on.
+      const partialFile = new File(Paths.cache, `${name}.partial`);
+      partialFile.write(bytes);
+      partialFile.moveSync(getFile(path), { overwrite: true });
     },
     async removeFile(path) {
       const file = getFile(path);
