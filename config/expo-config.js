@@ -46,11 +46,16 @@ function buildExpoConfig({ rootPath, linkHost }) {
     },
     android: {
       package: APP_ID,
-      adaptiveIcon: { foregroundImage: getAssetPath('adaptive-icon.png'), backgroundColor: BASIL },
+      adaptiveIcon: {
+        foregroundImage: getAssetPath('adaptive-icon.png'),
+        // A themed icon uses only the alpha channel.
+        monochromeImage: getAssetPath('adaptive-icon.png'),
+        backgroundColor: BASIL,
+      },
+      // A cloud backup would hold the refresh token and restore an outdated queue. iOS excludes AsyncStorage by default.
+      allowBackup: false,
       // The system's photo and file pickers need no storage permission.
-      blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
-        (name) => `android.permission.${name}`,
-      ),
+      blockedPermissions: ['android.permission.READ_EXTERNAL_STORAGE', 'android.permission.SYSTEM_ALERT_WINDOW'],
       intentFilters: [
         {
           action: 'VIEW',
@@ -62,6 +67,7 @@ function buildExpoConfig({ rootPath, linkHost }) {
     },
     web: { output: 'single', favicon: getAssetPath('favicon.png'), themeColor: BASIL },
     plugins: [
+      `${rootPath}/config/with-legacy-camera-permission`,
       `${rootPath}/config/with-storage-size`,
       'expo-font',
       'expo-image',
