@@ -21,10 +21,50 @@ function createNodeProject(displayName, testMatch) {
   };
 }
 
+/** Name prefixes of the packages that leave their compilation to the app's bundler. */
+const UNCOMPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify',
+  'lucide',
+  '@?firebase',
+];
+
+/** Runs the app's code for `platform` on top of the fake native modules in test/phone/support/. */
+function createPhoneProject(platform) {
+  const babelOptions = { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } };
+  const swcTransform = {
+    react: { runtime: 'automatic' },
+    useDefineForClassFields: false,
+    optimizer: { simplify: false, globals: { vars: { 'process.env.EXPO_OS': `"${platform}"` } } },
+  };
+
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test/phone'],
+    moduleNameMapper,
+    resolver: 'react-native-worklets/jest/resolver',
+    // Only React Native's own Flow sources need Babel, which is several times slower on a cold cache.
+    transform: {
+      '/node_modules/@?react-native/.+\\.js$': ['babel-jest', babelOptions],
+      '\\.m?js$': ['@swc/jest', { jsc: { parser: { syntax: 'ecmascript', jsx: true }, transform: swcTransform } }],
+      '\\.tsx?$': ['@swc/jest', { jsc: { transform: swcTransform } }],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${[...UNCOMPILED_PACKAGES, ...ESM_ONLY_PACKAGES].join('|')})`],
+    setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
+    fakeTimers: { enableGlobally: true },
+  };
+}
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
     createNodeProject('unit', ['<rootDir>/**/__tests__/**/*.test.ts', '<rootDir>/test/unit/**/*.test.ts']),
     createNodeProject('emulator', ['<rootDir>/test/{rules,functions,adapters}/**/*.test.ts']),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
   ],
 };

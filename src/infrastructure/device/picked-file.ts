@@ -1,7 +1,9 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { File, FileMode, Paths } from 'expo-file-system';
 
-export function openPickedFile({ name, uri }: DocumentPickerAsset) {
+import type { PickedFile } from '@domain/device/device-ports';
+
+export function openPickedFile({ name, uri }: DocumentPickerAsset): PickedFile {
   const pickedFile = new File(uri);
   // An Android content provider may offer only a stream, so its file is copied before the first read.
   const isProvidedContent = uri.startsWith('content:');
@@ -12,7 +14,7 @@ export function openPickedFile({ name, uri }: DocumentPickerAsset) {
     name,
     size: pickedFile.size,
 
-    async readRange(start: number, end: number) {
+    async readRange(start, end) {
       if (isProvidedContent) copyOperation ??= pickedFile.copy(localCopy, { overwrite: true });
       await copyOperation;
 
