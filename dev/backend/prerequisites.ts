@@ -6,7 +6,8 @@ import { PORTS, type ServiceName } from '../ports';
 import { isPortInUse, StartupError } from './service';
 
 function isOnPath(command: string): boolean {
-  return (process.env.PATH ?? '').split(path.delimiter).some((directory) => existsSync(path.join(directory, command)));
+  const searchPath: string = process.env.PATH ?? '';
+  return searchPath.split(path.delimiter).some((directory) => existsSync(path.join(directory, command)));
 }
 
 export function assertToolsInstalled(): void {

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { FailureError, toFailure, type Failure } from '@core/failure';
-import { captureResult } from '@core/result';
+import { createSuccess, type Result } from '@core/result';
 import type { AppServices } from '@domain/app-services';
 
 import { createAccountActions } from './account/account-actions';
@@ -23,6 +23,20 @@ export function createApplication(services: AppServices) {
   const pendingSteps = createPendingSteps(services, reportFailure);
   const session = createSession({ services, preferences, reportFailure });
 
+  let startup: Promise<Result> | null = null;
+
+  async function restoreState(): Promise<Result> {
+    try {
+      await prepareStorage(services.storage);
+      await Promise.all([preferences.restore(), pendingSteps.restore()]);
+      await session.restore();
+      return createSuccess(undefined);
+    } catch (error) {
+      startup = null;
+      return { ok: false, failure: error instanceof FailureError ? toFailure(error) : toReadFailure(error) };
+    }
+  }
+
   return {
     backgroundFailures,
     preferences,
@@ -33,15 +47,7 @@ export function createApplication(services: AppServices) {
     account: createAccountActions(services, preferences, pendingSteps),
     membership: createMembershipActions(services, pendingSteps),
 
-    /** Restores the stored state. It never waits for the network. */
-    start: () =>
-      captureResult(
-        async () => {
-          await prepareStorage(services.storage);
-          await Promise.all([preferences.restore(), pendingSteps.restore()]);
-          await session.restore();
-        },
-        (error) => (error instanceof FailureError ? toFailure(error) : toReadFailure(error)),
-      ),
+    /** Restores the stored state, once: Android can mount the app again in the same runtime. It needs no network. */
+    start: () => (startup ??= restoreState()),
   };
 }

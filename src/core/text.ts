@@ -1,17 +1,17 @@
+/** Hermes normalizes through the platform, which is slow, so ASCII text skips it. */
+function normalizeUnicode(text: string, form: 'NFC' | 'NFD'): string {
+  return /[\u0080-\uffff]/.test(text) ? text.normalize(form) : text;
+}
+
 /** Removes soft hyphens and zero-width characters, composes accents and collapses whitespace. */
 export function cleanText(text: string): string {
-  return text
-    .replace(/[\u00ad\u200b\u2060\ufeff]/g, '')
-    .normalize('NFC')
-    .replace(/\s+/g, ' ')
-    .trim();
+  const visibleText = text.replace(/[\u00ad\u200b\u2060\ufeff]/g, '');
+  return normalizeUnicode(visibleText, 'NFC').replace(/\s+/g, ' ').trim();
 }
 
 /** Returns the case- and accent-insensitive form of `text` that comparisons use. */
 export function foldText(text: string): string {
-  return cleanText(text)
-    .toLowerCase()
-    .normalize('NFD')
+  return normalizeUnicode(cleanText(text).toLowerCase(), 'NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/ß/g, 'ss');
 }

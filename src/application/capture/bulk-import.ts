@@ -71,6 +71,7 @@ export function startBulkImport({ scope: { householdId }, services }: WorkspaceC
       store.setState({ uploadFailure: null });
       const file = await filePicker.pickFile();
       const result = file.ok ? await uploadFile(file.value) : file;
+      if (file.ok) file.value.discardCopy();
       store.setState({ upload: null, uploadFailure: result.ok ? null : result.failure });
     },
 

@@ -27,6 +27,8 @@ export interface LinkGateway {
 
 export interface PickedFile extends ByteSource {
   name: string;
+  /** Deletes the copy that was made for reading. */
+  discardCopy(): void;
 }
 
 export interface FilePicker {

@@ -65,7 +65,10 @@ export function scaleQuantity(quantity: number | null, factor: number): number |
 }
 
 /** Multiplies both ends of the quantity by the positive `factor`. An ingredient without a quantity is unchanged. */
-export function scaleIngredient<T extends Ingredient>(ingredient: T, factor: number): T {
+export function scaleIngredient<T extends Pick<Ingredient, 'quantity' | 'quantity_max'>>(
+  ingredient: T,
+  factor: number,
+): T {
   return {
     ...ingredient,
     quantity: scaleQuantity(ingredient.quantity, factor),

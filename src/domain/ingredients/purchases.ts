@@ -1,10 +1,12 @@
 import { identifyFood, resolveFoodName, TAP_WATER_KEY } from '@domain/foods/identify-food';
+import { FOOD_KEYS_BY_PIECE_UNIT } from '@domain/foods/vocabulary/piece-units';
 
 import { scaleQuantity } from './amounts';
 import type { Ingredient, Purchase } from './ingredient';
 import { parseIngredientLine } from './parse-ingredient-line';
 import { isKnownFood } from './parser/known-foods';
 import type { PhraseTable } from './parser/phrase-table';
+import { readMeasure } from './parser/read-measure';
 import { joinTokens, tokenizeText } from './parser/tokens';
 import { extractUnitFromName } from './steps/unit-in-name';
 import { DISTRIBUTIVE_NOTE } from './vocabulary/amount-words';
@@ -71,13 +73,26 @@ function selectAlternative(name: string): string {
   return listCompletions(first, last).find(isKnownFood) ?? name;
 }
 
+/** Reads the further amount in a note such as "plus 1 tbsp for greasing" or "plus 1 egg yolk". */
+function listAdditions({ name, note }: Ingredient): Ingredient[] {
+  const additionText = /(?:^|, )(?:plus|\+|zzgl\.) ?([\d¼½¾].*?)(?:, |$)/i.exec(note ?? '')?.[1];
+  if (!additionText) return [];
+  const addition = parseIngredientLine(additionText);
+  if (isKnownFood(addition.name)) return [addition];
+
+  const amount = readMeasure(tokenizeText(additionText), 0)?.amount;
+  return amount ? [{ ...amount, name, note }] : [];
+}
+
 function toPurchase(ingredient: Ingredient, factor: number): Purchase {
   const selectedFood = extractUnitFromName({ ...ingredient, name: selectAlternative(ingredient.name) });
   const { unit } = selectedFood;
   // "Bund Petersilie" is one bunch, but "Prise Salz" is nothing to count.
   const impliesOne = unit !== null && !VAGUE_UNITS.has(unit) && !EXACT_UNITS.has(unit);
   const quantity = scaleQuantity(selectedFood.quantity_max ?? selectedFood.quantity ?? (impliesOne ? 1 : null), factor);
-  return { name: resolveFoodName(selectedFood), quantity, unit: quantity === null ? null : unit };
+  const name = resolveFoodName(selectedFood);
+  const isPieceUnit = unit !== null && FOOD_KEYS_BY_PIECE_UNIT[unit]?.includes(identifyFood(name).key);
+  return { name, quantity, unit: quantity === null || isPieceUnit ? null : unit };
 }
 
 /**
@@ -85,5 +100,5 @@ function toPurchase(ingredient: Ingredient, factor: number): Purchase {
  * Pass the ingredient unscaled, because its name can hold further amounts ("2 Eier + 1 Eigelb").
  */
 export function listPurchases(ingredient: Ingredient, factor = 1): Purchase[] {
-  return splitListedFoods(ingredient).map((food) => toPurchase(food, factor));
+  return [...splitListedFoods(ingredient), ...listAdditions(ingredient)].map((food) => toPurchase(food, factor));
 }

@@ -12,17 +12,12 @@ export function toCalendarDay(date: Date): CalendarDay {
   return formatISO(date, { representation: 'date' });
 }
 
-/** Returns the start of `day` in the device's time zone. */
-export function toLocalDate(day: CalendarDay): Date {
-  return parseISO(day);
-}
-
 export function shiftByWeeks(day: CalendarDay, weekCount: number): CalendarDay {
-  return toCalendarDay(addDays(toLocalDate(day), weekCount * DAYS_PER_WEEK));
+  return toCalendarDay(addDays(parseISO(day), weekCount * DAYS_PER_WEEK));
 }
 
 /** Returns Monday to Sunday of the week that contains `day`. */
 export function listWeekDays(day: CalendarDay): CalendarDay[] {
-  const monday = startOfISOWeek(toLocalDate(day));
+  const monday = startOfISOWeek(parseISO(day));
   return Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => toCalendarDay(addDays(monday, dayIndex)));
 }

@@ -18,8 +18,8 @@ export interface FirebaseClient {
 }
 
 export function createFirebaseClient(options: FirebaseOptions): FirebaseClient {
-  // At the default level the SDK logs the body of each failed request, which is the user's data.
-  setLogLevel('error');
+  // The SDK would log each failed request with its body, which is the user's data. Failures reach the app as values.
+  setLogLevel('silent');
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence: authPersistence }),

@@ -1,4 +1,3 @@
-import { useStore } from 'zustand';
 import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
@@ -6,7 +5,8 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { createApplication } from '@application/application';
 import type { AppServices } from '@domain/app-services';
@@ -45,11 +45,12 @@ function Startup() {
 export function createApp(services: AppServices) {
   void SplashScreen.preventAutoHideAsync();
   const application = createApplication(services);
+  void application.start();
 
   return function App() {
     return (
       <ApplicationContext value={application}>
-        <SafeAreaProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <AppearanceProvider>
               <Startup />

@@ -1,7 +1,7 @@
 import type { Locale } from '@domain/account/locale';
 import { formatAmount } from '@domain/ingredients/format-amount';
 import type { Purchase } from '@domain/ingredients/ingredient';
-import { toCalendarDay, toLocalDate, type CalendarDay } from '@domain/planning/week';
+import { toCalendarDay, type CalendarDay } from '@domain/planning/week';
 import { getPurchaseLabel } from '@domain/shopping/purchase-label';
 
 import type { Translate } from './translator';
@@ -15,8 +15,16 @@ const DAY_FORMATS = {
   full: { weekday: 'long', day: 'numeric', month: 'long' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+/** Creating a formatter calls into the platform on phones, so each one is kept. */
+const dayFormatters = new Map<string, Intl.DateTimeFormat>();
+
 export function formatDay(day: CalendarDay, locale: Locale, format: keyof typeof DAY_FORMATS): string {
-  return toLocalDate(day).toLocaleDateString(locale, DAY_FORMATS[format]);
+  const key = `${locale}/${format}`;
+  // A date without a time parses as UTC, so formatting in UTC names that day in every time zone.
+  const formatter =
+    dayFormatters.get(key) ?? new Intl.DateTimeFormat(locale, { ...DAY_FORMATS[format], timeZone: 'UTC' });
+  dayFormatters.set(key, formatter);
+  return formatter.format(new Date(day));
 }
 
 /** Returns the time of day for a moment of today, and the date for any other. */

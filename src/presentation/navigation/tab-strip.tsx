@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useWorkspace } from '@presentation/base/hooks/use-workspace';
@@ -12,6 +12,9 @@ import { Icon } from '@presentation/base/widgets/text/icon';
 import { useTranslator } from '@presentation/i18n/use-translator';
 
 const MAX_LABEL_SCALE = 1.3;
+
+/** VoiceOver has no trait for a tab, and would not announce it as a control. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS = [
   { route: 'Recipes', icon: 'recipes', labelKey: 'tabs.recipes' },
@@ -38,7 +41,7 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps) {
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       aria-label={count > 0 ? translate('tabs.listWithCount', { count }) : label}
       onPress={onPress}

@@ -3,8 +3,8 @@ import { test as baseTest, expect, type BrowserContextOptions, type Page } from 
 import { createPhone, signIn } from './phone';
 import type { TestUser } from '../../support/accounts';
 
-/** What the browser and the Firestore SDK log for a failed request, which many tests cause on purpose. */
-const NETWORK_ERROR_PATTERN = /Failed to load resource|Could not reach Cloud Firestore/;
+/** What the browser logs for a failed request, which many tests cause on purpose. */
+const NETWORK_ERROR_PATTERN = /Failed to load resource/;
 
 type OpenPhone = (user?: TestUser | null, options?: BrowserContextOptions) => Promise<Page>;
 

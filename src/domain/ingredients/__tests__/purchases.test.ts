@@ -1,4 +1,6 @@
+import { findFoodByKey } from '@domain/foods/dictionary';
 import { identifyFood } from '@domain/foods/identify-food';
+import { FOOD_KEYS_BY_PIECE_UNIT } from '@domain/foods/vocabulary/piece-units';
 
 import type { Unit } from '../ingredient';
 import { parseIngredientLine } from '../parse-ingredient-line';
@@ -15,6 +17,32 @@ function listLinePurchases(line: string) {
 }
 
 describe('listPurchases', () => {
+  it('adds a further amount of the same food from the note', () => {
+    expect(listLinePurchases('100 g butter, plus 20 g for greasing')).toEqual([
+      describePurchase('butter', 100, 'g'),
+      describePurchase('butter', 20, 'g'),
+    ]);
+  });
+
+  it('adds another food from the note', () => {
+    expect(listLinePurchases('2 eggs, plus 1 egg yolk')).toEqual([
+      describePurchase('egg', 2),
+      describePurchase('egg yolk', 1),
+    ]);
+  });
+
+  it.each([
+    ['2 Stangen Lauch', '2 leeks'],
+    ['1 head cauliflower', '1 Blumenkohl'],
+  ])('counts "%s" as "%s"', (line, countedLine) => {
+    expect(listLinePurchases(line)).toEqual(listLinePurchases(countedLine));
+  });
+
+  it('has piece units for dictionary foods only', () => {
+    const keys = Object.values(FOOD_KEYS_BY_PIECE_UNIT).flat();
+    expect(keys.filter((key) => !findFoodByKey(key))).toEqual([]);
+  });
+
   it.each(['Salz und Pfeffer', 'Salz, Pfeffer aus der Mühle', 'Salz/Pfeffer', 'salt & freshly ground black pepper'])(
     'splits "%s"',
     (line) => {

@@ -120,3 +120,8 @@ export const CONTAINER_UNITS: ReadonlySet<Unit | null> = new Set<Unit>([
 
 /** Units that after an article mean "a little" and not "one": "a pinch of salt" is never scaled. */
 export const VAGUE_UNITS: ReadonlySet<Unit | null> = new Set<Unit>(['pinch', 'knife_tip', 'dash', 'drop', 'splash']);
+
+// prettier-ignore
+export const WEIGHT_AND_VOLUME_UNITS: ReadonlySet<Unit | null> = new Set<Unit>([
+  'g', 'kg', 'oz', 'lb', 'ml', 'cl', 'dl', 'l', 'tsp', 'tbsp', 'cup', 'fl_oz', 'pint', 'quart', 'gallon',
+]);

@@ -38,7 +38,13 @@ export function CredentialsScreen({ navigation, route }: ScreenProps<'SignIn' | 
     <StackScreen column="form" title={title} footer={<Button label={title} isBusy={isRunning} onPress={submitForm} />}>
       <ScrollBody column="form">
         <View style={layout.stack}>
-          <EmailField control={control} name="email" enterKeyHint="next" onSubmitEditing={() => setFocus('password')} />
+          <EmailField
+            control={control}
+            name="email"
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('password')}
+          />
           <PasswordField
             control={control}
             name="password"

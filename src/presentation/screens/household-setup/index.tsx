@@ -7,15 +7,14 @@ import { useStore } from 'zustand';
 import { MAX_HOUSEHOLD_NAME_LENGTH } from '@domain/household/household';
 import { householdCalls } from '@domain/household/household-calls';
 import { useApplication } from '@presentation/base/hooks/use-application';
+import { useAsyncAction } from '@presentation/base/hooks/use-async-action';
 import { layout } from '@presentation/base/theme/layout';
 import { DeleteAccountSheet } from '@presentation/base/widgets/account/delete-account-sheet';
 import { Button } from '@presentation/base/widgets/buttons/button';
-import { DisplayNameField, FormField } from '@presentation/base/widgets/inputs/form-field';
 import { FailureNotice, Notice } from '@presentation/base/widgets/feedback/notice';
-import { StackScreen } from '@presentation/base/widgets/layout/stack-screen';
 import { StatusMessage } from '@presentation/base/widgets/feedback/status-message';
-
-import { useAsyncAction } from '@presentation/base/hooks/use-async-action';
+import { DisplayNameField, FormField } from '@presentation/base/widgets/inputs/form-field';
+import { StackScreen } from '@presentation/base/widgets/layout/stack-screen';
 import { useTranslator } from '@presentation/i18n/use-translator';
 
 const formSchema = householdCalls.createHousehold.request;
@@ -53,6 +52,7 @@ export function HouseholdSetupScreen() {
             label={translate('household.name')}
             errorMessage={translate('account.lengthError', { maximum: MAX_HOUSEHOLD_NAME_LENGTH })}
             enterKeyHint="next"
+            submitBehavior="submit"
             onSubmitEditing={() => setFocus('display_name')}
           />
           <DisplayNameField control={control} name="display_name" onSubmitEditing={submitForm} />

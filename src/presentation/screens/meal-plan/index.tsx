@@ -1,22 +1,18 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
 
 import { groupBy } from '@core/collections';
 import type { PlanEntry } from '@domain/planning/plan-entry';
 import { listWeekDays, type CalendarDay } from '@domain/planning/week';
 import { useToday } from '@presentation/base/hooks/use-today';
 import { useIsComplete, useRecords } from '@presentation/base/hooks/use-workspace';
-import { layout } from '@presentation/base/theme/layout';
-import { ScrollBody } from '@presentation/base/widgets/layout/stack-screen';
 import { TabScreen } from '@presentation/base/widgets/layout/tab-screen';
 import { MealSheet } from '@presentation/base/widgets/planning/meal-sheet';
+import { WeekSwitcher } from '@presentation/base/widgets/planning/week-switcher';
 import { CollectionPlaceholder } from '@presentation/base/widgets/sync/collection-placeholder';
-import { DayCard } from './items/day-card';
+import { useTranslator } from '@presentation/i18n/use-translator';
 
 import { ShopWeekButton } from './body/shop-week-button';
-
-import { WeekSwitcher } from '@presentation/base/widgets/planning/week-switcher';
-import { useTranslator } from '@presentation/i18n/use-translator';
+import { WeekDays } from './body/week-days';
 
 export function MealPlanScreen() {
   const { translate } = useTranslator();
@@ -41,19 +37,7 @@ export function MealPlanScreen() {
       }
     >
       {isComplete ? (
-        <ScrollBody column="list">
-          <View style={layout.tightStack}>
-            {days.map((day) => (
-              <DayCard
-                key={day}
-                day={day}
-                isToday={day === today}
-                entries={entriesByDay.get(day) ?? []}
-                onEdit={setEditedMeal}
-              />
-            ))}
-          </View>
-        </ScrollBody>
+        <WeekDays key={days[0]} days={days} today={today} entriesByDay={entriesByDay} onEdit={setEditedMeal} />
       ) : (
         <CollectionPlaceholder column="list" />
       )}

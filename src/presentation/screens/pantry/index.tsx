@@ -5,6 +5,7 @@ import { useIsComplete, useWorkspace } from '@presentation/base/hooks/use-worksp
 import { columns, layout } from '@presentation/base/theme/layout';
 import { StatusMessage } from '@presentation/base/widgets/feedback/status-message';
 import { ItemEntryField, useItemEntry } from '@presentation/base/widgets/inputs/item-entry-field';
+import { LIST_KEYBOARD_PROPS } from '@presentation/base/widgets/layout/keyboard-views';
 import { ListHeading } from '@presentation/base/widgets/layout/list-heading';
 import { TabScreen } from '@presentation/base/widgets/layout/tab-screen';
 import { CollectionPlaceholder } from '@presentation/base/widgets/sync/collection-placeholder';
@@ -37,7 +38,7 @@ export function PantryScreen() {
       <SectionList
         stickySectionHeadersEnabled
         sections={sections}
-        keyboardShouldPersistTaps="handled"
+        {...LIST_KEYBOARD_PROPS}
         contentContainerStyle={[columns.list, layout.listEnd]}
         renderSectionHeader={({ section }) => <ListHeading icon={section.icon} title={translate(section.key)} />}
         renderItem={({ item }) => <PantryRow item={item} onEdit={() => setEditedItem(item)} />}

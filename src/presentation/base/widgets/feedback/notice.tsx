@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Failure, FailureCode } from '@core/failure';
 import { useTranslator } from '@presentation/i18n/use-translator';
 
+import { useAnnouncement } from '../../hooks/use-announcement';
 import { useIsOnline } from '../../hooks/use-application';
 import { layout } from '../../theme/layout';
 import { radius, space } from '../../theme/tokens';
@@ -37,9 +38,10 @@ interface NoticeProps extends PropsWithChildren {
 /** A message in the flow of a screen. `children` are its actions. */
 export function Notice({ message, isWarning, icon = isWarning ? 'warning' : 'info', children }: NoticeProps) {
   const styles = useStyles();
+  useAnnouncement(isWarning ? message : undefined);
   return (
     <View style={[styles.notice, isWarning && styles.warning]}>
-      <View role={isWarning ? 'alert' : undefined} aria-live="polite" style={styles.message}>
+      <View role={isWarning ? 'alert' : undefined} style={styles.message}>
         <Icon name={icon} tone={isWarning ? 'accent' : 'primary'} />
         <AppText style={layout.fill}>{message}</AppText>
       </View>

@@ -12,6 +12,7 @@ export function ProgressTrack({ fraction, label }: { fraction: number; label: st
   const percent = Math.round(fraction * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -21,6 +21,7 @@ export function Skeleton({ column }: { column: ColumnName }) {
   const { translate } = useTranslator();
   return (
     <Animated.View
+      accessible
       role="progressbar"
       aria-label={translate('common.loading')}
       style={[columns[column], styles.blocks, PULSE_ANIMATION]}

@@ -1,11 +1,13 @@
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
 import { useTranslator } from '@presentation/i18n/use-translator';
 
+import { useAnnouncement } from '../../hooks/use-announcement';
 import { useApplication } from '../../hooks/use-application';
 import { contentWidth, minHeight, radius } from '../../theme/tokens';
 
@@ -38,6 +40,8 @@ export function ToastOutlet() {
   const { backgroundFailures, session } = useApplication();
   const latestFailure = useStore(backgroundFailures, (state) => state.latest);
   const { translate } = useTranslator();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!latestFailure) return;
@@ -58,7 +62,7 @@ export function ToastOutlet() {
       action={toast.action && { ...toast.action, contentStyle: styles.action }}
       duration={isShort ? SHORT_DURATION_MS : LONG_DURATION_MS}
       onDismiss={hideToast}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={[styles.wrapper, { bottom: Math.max(BOTTOM_OFFSET, keyboardHeight) }]}
       style={styles.toast}
     >
       {toast.message}
@@ -67,7 +71,7 @@ export function ToastOutlet() {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: BOTTOM_OFFSET, maxWidth: contentWidth.form, alignSelf: 'center' },
+  wrapper: { maxWidth: contentWidth.form, alignSelf: 'center' },
   toast: { borderRadius: radius.control },
   action: { minHeight: minHeight.touchTarget },
 });

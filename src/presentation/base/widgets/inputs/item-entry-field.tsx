@@ -27,7 +27,7 @@ export function useItemEntry(addItems: (text: string) => Result<Purchase[]>) {
     else if (firstItem) showToast(translate('common.added', { name: formatPurchase(firstItem, locale) }));
   }
 
-  /** Both the Enter key and a pasted list arrive as text with a line break. */
+  /** A pasted list arrives as text with line breaks, and so does the Enter key in a browser. */
   function changeText(nextText: string): void {
     if (/[\r\n]/.test(nextText)) {
       const isEnterKey = nextText.replace('\n', '') === text;
@@ -46,7 +46,7 @@ interface ItemEntryFieldProps {
   placeholder: string;
 }
 
-/** The input is multiline, so that a pasted list keeps its line breaks and Enter leaves the keyboard open. */
+/** The input is multiline, so that a pasted list keeps its line breaks. */
 export function ItemEntryField({ entry, label, placeholder }: ItemEntryFieldProps) {
   const { translate } = useTranslator();
   return (
@@ -58,6 +58,9 @@ export function ItemEntryField({ entry, label, placeholder }: ItemEntryFieldProp
       placeholder={placeholder}
       value={entry.text}
       onChangeText={entry.changeText}
+      onSubmitEditing={() => entry.submitText(entry.text)}
+      submitBehavior="submit"
+      enterKeyHint="done"
       error={entry.failure ? translate(`failures.${entry.failure.code}`) : false}
       accessory={
         entry.text.trim() !== '' && (

@@ -18,9 +18,11 @@ export function ServingsControl({ servings, onChange }: { servings: number; onCh
         isDisabled={servings <= 1}
         onPress={() => onChange(servings - 1)}
       />
-      <AppText variant="strong" isCentered aria-live="polite" style={layout.fill}>
-        {translate('common.servingCount', { count: servings })}
-      </AppText>
+      <View aria-live="polite" style={layout.fill}>
+        <AppText variant="strong" isCentered>
+          {translate('common.servingCount', { count: servings })}
+        </AppText>
+      </View>
       <IconButton
         variant="tonal"
         icon="add"

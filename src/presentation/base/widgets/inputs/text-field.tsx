@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/use-announcement';
 import { fontFamily, minHeight, radius, space } from '../../theme/tokens';
 import { createStyleHook, usePalette } from '../../theme/use-palette';
 import { AppText } from '../text/app-text';
@@ -54,6 +55,7 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={palette.muted}
           cursorColor={palette.primary}
+          selectionColor={Platform.select({ ios: palette.primary })}
           {...inputProps}
           style={[styles.input, inputProps.multiline && AUTO_GROW_STYLE]}
           onFocus={(event) => {
@@ -78,8 +80,9 @@ export function TextField({
 }
 
 export function FieldError({ message }: { message: string }) {
+  useAnnouncement(message);
   return (
-    <AppText variant="caption" tone="accent" role="alert" aria-live="polite">
+    <AppText variant="caption" tone="accent" role="alert">
       {message}
     </AppText>
   );

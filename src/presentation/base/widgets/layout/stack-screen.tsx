@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useTranslator } from '@presentation/i18n/use-translator';
 
+import { FormScrollView, KeyboardFrame } from './keyboard-views';
 import { columns, layout, type ColumnName } from '../../theme/layout';
 import { space } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/use-palette';
@@ -28,7 +28,7 @@ export function StackScreen({ column, title, headerActions, footer, children }: 
   const { translate } = useTranslator();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardFrame style={styles.screen}>
       <SafeAreaView style={layout.fill}>
         {title !== undefined && (
           <View style={[columns[column], layout.tightRow, styles.header]}>
@@ -42,7 +42,7 @@ export function StackScreen({ column, title, headerActions, footer, children }: 
         <View style={layout.fill}>{children}</View>
         {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
       </SafeAreaView>
-    </KeyboardAvoidingView>
+    </KeyboardFrame>
   );
 }
 
@@ -58,14 +58,13 @@ interface ScrollBodyProps extends PropsWithChildren {
 export function ScrollBody({ column, isCentered, children }: ScrollBodyProps) {
   const styles = useStyles();
   return (
-    <ScrollView
+    <FormScrollView
       // A body without controls must be focusable to be scrolled with a keyboard.
       tabIndex={0}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[columns[column], styles.body, isCentered && styles.centeredBody]}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

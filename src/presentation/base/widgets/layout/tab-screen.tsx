@@ -48,4 +48,4 @@ export function TabScreen({ title, column, headerAction, toolbar, children }: Ta
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: space.md, paddingTop: space.xs, paddingBottom: space.xs } });
+const styles = StyleSheet.create({ header: { gap: space.md, paddingTop: space.xs, paddingBottom: space.sm } });

@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getThumbnailPath } from '@domain/media/media-path';
 
+import { LocalImage } from './local-image';
 import { useIsOnline } from '../../hooks/use-application';
 import { useWorkspace } from '../../hooks/use-workspace';
 import { usePalette } from '../../theme/use-palette';
@@ -61,7 +61,7 @@ export function RecipePhoto({ title, path, localUri, isThumbnail }: RecipePhotoP
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: palette[`${tone}Tint`] }]}>
       {uri ? (
-        <Image source={{ uri }} recyclingKey={path} contentFit="cover" alt="" style={StyleSheet.absoluteFill} />
+        <LocalImage uri={uri} recyclingKey={path} contentFit="cover" alt="" style={StyleSheet.absoluteFill} />
       ) : (
         <Icon
           name={PLACEHOLDER_ICONS[title.length % PLACEHOLDER_ICONS.length] ?? 'pot'}

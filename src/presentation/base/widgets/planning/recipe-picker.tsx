@@ -10,6 +10,7 @@ import { radius, space } from '../../theme/tokens';
 import { Touchable } from '../buttons/touchable';
 import { ProgressPanel } from '../feedback/progress-panel';
 import { SearchField } from '../inputs/search-field';
+import { LIST_KEYBOARD_PROPS } from '../layout/keyboard-views';
 import { RecipePhoto } from '../media/recipe-photo';
 import { AppText } from '../text/app-text';
 
@@ -29,7 +30,7 @@ export function RecipePicker({ onPick }: { onPick(recipe: Recipe): void }) {
       <SearchField query={query} onChange={setQuery} />
       <FlatList
         data={recipes}
-        keyboardShouldPersistTaps="handled"
+        {...LIST_KEYBOARD_PROPS}
         ListEmptyComponent={recipes ? emptyMessage : <ProgressPanel message={translate('common.loading')} />}
         renderItem={({ item: recipe }) => (
           <Touchable onPress={() => onPick(recipe)} style={[layout.row, styles.row]}>

@@ -1,6 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslator } from '@presentation/i18n/use-translator';
@@ -9,6 +8,7 @@ import { layout } from '../../theme/layout';
 import { contentWidth, radius, space } from '../../theme/tokens';
 import { createStyleHook, useIsWideLayout } from '../../theme/use-palette';
 import { IconButton } from '../buttons/button';
+import { FormScrollView, KeyboardFrame } from '../layout/keyboard-views';
 import { AppText } from '../text/app-text';
 
 interface SheetProps extends PropsWithChildren {
@@ -40,11 +40,9 @@ export function Sheet({ title, onClose, footer, hasOwnScrolling, children }: She
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
       />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.frame, isDialog && styles.dialogFrame, { paddingTop: insets.top + space.xl }]}
-      >
+      <KeyboardFrame style={[styles.frame, isDialog && styles.dialogFrame, { paddingTop: insets.top + space.xl }]}>
         <View
+          onAccessibilityEscape={onClose}
           style={[
             styles.panel,
             isDialog && styles.dialog,
@@ -61,13 +59,11 @@ export function Sheet({ title, onClose, footer, hasOwnScrolling, children }: She
           {hasOwnScrolling ? (
             <View style={[layout.fill, styles.content]}>{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardFrame>
     </Modal>
   );
 }

@@ -9,12 +9,12 @@ import { layout } from '@presentation/base/theme/layout';
 import { minHeight, radius, space } from '@presentation/base/theme/tokens';
 import { createStyleHook } from '@presentation/base/theme/use-palette';
 import { IconButton } from '@presentation/base/widgets/buttons/button';
-import type { PantryListItem } from '../hooks/use-pantry-sections';
-
 import { Touchable } from '@presentation/base/widgets/buttons/touchable';
 import { AppText } from '@presentation/base/widgets/text/app-text';
 import { joinParts } from '@presentation/i18n/formats';
 import { useTranslator } from '@presentation/i18n/use-translator';
+
+import type { PantryListItem } from '../hooks/use-pantry-sections';
 
 export function PantryRow({ item, onEdit }: { item: PantryListItem; onEdit(): void }) {
   const styles = useStyles();
@@ -44,7 +44,7 @@ export function PantryRow({ item, onEdit }: { item: PantryListItem; onEdit(): vo
         />
       )}
       <Switch
-        aria-label={translate('pantry.inStockNamed', { name })}
+        accessibilityLabel={translate('pantry.inStockNamed', { name })}
         value={item.in_stock}
         onValueChange={(isInStock) => void pantry.editItem(item.id, { in_stock: isInStock })}
         style={styles.stockSwitch}

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { scaleIngredient } from '@domain/ingredients/amounts';
-import { formatAmount } from '@domain/ingredients/format-amount';
+import { displayIngredient } from '@domain/recipes/ingredient-display';
 import type { Recipe } from '@domain/recipes/recipe';
 import { layout } from '@presentation/base/theme/layout';
 import { space } from '@presentation/base/theme/tokens';
@@ -19,6 +18,7 @@ interface IngredientListProps {
 
 export function IngredientList({ recipe, servings, onServingsChange }: IngredientListProps) {
   const { translate, locale } = useTranslator();
+  const originalServings = translate('common.servingCount', { count: recipe.servings });
   return (
     <View style={layout.tightStack}>
       <SectionTitle>{translate('recipe.ingredients')}</SectionTitle>
@@ -26,7 +26,11 @@ export function IngredientList({ recipe, servings, onServingsChange }: Ingredien
         <ServingsControl servings={servings} onChange={onServingsChange} />
         <View role="list" style={styles.lines}>
           {recipe.ingredients.map((ingredient, index) => {
-            const amount = formatAmount(scaleIngredient(ingredient, servings / recipe.servings), locale);
+            const { amount, name, note, needsOriginalLine } = displayIngredient(
+              ingredient,
+              servings / recipe.servings,
+              locale,
+            );
             const startsGroup = ingredient.group !== null && ingredient.group !== recipe.ingredients[index - 1]?.group;
             return (
               <View key={index} role="listitem" style={styles.lines}>
@@ -38,9 +42,14 @@ export function IngredientList({ recipe, servings, onServingsChange }: Ingredien
                 )}
                 <AppText>
                   {amount !== '' && <AppText variant="strong">{amount} </AppText>}
-                  {ingredient.name}
-                  {ingredient.note ? <AppText tone="muted">, {ingredient.note}</AppText> : null}
+                  {name}
+                  {note !== '' && <AppText tone="muted">, {note}</AppText>}
                 </AppText>
+                {needsOriginalLine && (
+                  <AppText variant="caption" tone="muted">
+                    {translate('recipe.originalLine', { servings: originalServings, text: ingredient.text })}
+                  </AppText>
+                )}
               </View>
             );
           })}

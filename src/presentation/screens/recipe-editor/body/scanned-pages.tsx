@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { layout } from '@presentation/base/theme/layout';
 import { createStyleHook } from '@presentation/base/theme/use-palette';
 import { Touchable } from '@presentation/base/widgets/buttons/touchable';
+import { LocalImage } from '@presentation/base/widgets/media/local-image';
 import { useTranslator } from '@presentation/i18n/use-translator';
 
 const DEFAULT_ASPECT_RATIO = 3 / 4;
@@ -14,8 +14,8 @@ function PageImage({ uri, number, onPress }: { uri: string; number: number; onPr
   const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
   return (
     <Touchable aria-label={translate('editor.zoomPage', { number })} onPress={onPress}>
-      <Image
-        source={{ uri }}
+      <LocalImage
+        uri={uri}
         accessibilityLabel={translate('scan.page', { number })}
         contentFit="contain"
         onLoad={({ source }) => setAspectRatio(source.width / source.height)}

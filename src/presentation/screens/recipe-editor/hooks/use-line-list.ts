@@ -20,7 +20,7 @@ export function useLineList(control: EditorControl, name: 'ingredients' | 'steps
       if (remainder.length === 0) return text;
 
       const pastedLines = splitLines(remainder.join('\n'));
-      // The form refuses so many lines on saving, and a field for each would freeze the editor.
+      // A field for each of so many lines would freeze the editor, so they stay in one field and nothing is lost.
       if (pastedLines.length > RECIPE_LIMITS.ingredientCount) return [firstLine, ...pastedLines].join(' ');
 
       const newLines = pastedLines.length > 0 ? pastedLines : [''];

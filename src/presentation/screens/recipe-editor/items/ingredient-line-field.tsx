@@ -1,22 +1,22 @@
 import { useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import type { LineList } from '../hooks/use-line-list';
-
-import { Touchable } from '@presentation/base/widgets/buttons/touchable';
 import { cleanText } from '@core/text';
 import { formatAmount, getUnitLabel } from '@domain/ingredients/format-amount';
 import { MAX_INGREDIENT_TEXT_LENGTH, type Ingredient } from '@domain/ingredients/ingredient';
-import { layout } from '@presentation/base/theme/layout';
 import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
+import { formatIngredientLine } from '@domain/recipes/ingredient-display';
 import { readLineHeading } from '@domain/recipes/recipe-form';
+import { layout } from '@presentation/base/theme/layout';
 import { space } from '@presentation/base/theme/tokens';
+import { Touchable } from '@presentation/base/widgets/buttons/touchable';
 import { AppText } from '@presentation/base/widgets/text/app-text';
 import { Icon } from '@presentation/base/widgets/text/icon';
 import { useTranslator } from '@presentation/i18n/use-translator';
-import { LineField } from './line-field';
 
+import { LineField } from './line-field';
+import type { LineList } from '../hooks/use-line-list';
 import type { EditorControl } from '../model/editor-control';
 import { CorrectionSheet } from '../sheets/correction-sheet';
 
@@ -61,11 +61,17 @@ export function IngredientLineField({
   list: LineList;
   index: number;
 }) {
-  const { translate } = useTranslator();
-  const text = cleanText(useWatch({ control, name: `ingredients.${index}.text` }) ?? '');
+  const { translate, locale } = useTranslator();
+  const { field: line } = useController({ control, name: `ingredients.${index}.text` });
   const { field: details } = useController({ control, name: `ingredients.${index}.details` });
   const [isCorrecting, setIsCorrecting] = useState(false);
 
+  function applyCorrection(correction: Ingredient): void {
+    line.onChange(formatIngredientLine(correction, locale));
+    details.onChange({ reading: correction });
+  }
+
+  const text = cleanText(line.value ?? '');
   const isHeading = readLineHeading({ text, details: details.value }) !== null;
   const isReadable = text !== '' && text.length <= MAX_INGREDIENT_TEXT_LENGTH && !isHeading;
   const reading = isReadable ? (details.value?.reading ?? parseIngredientLine(text)) : null;
@@ -90,7 +96,7 @@ export function IngredientLineField({
         <CorrectionSheet
           text={text}
           ingredient={reading}
-          onSave={(correction) => details.onChange({ reading: correction })}
+          onSave={applyCorrection}
           onClose={() => setIsCorrecting(false)}
         />
       )}

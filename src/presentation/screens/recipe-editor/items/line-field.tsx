@@ -51,6 +51,9 @@ export function LineField({ control, listName, list, index, warning, onEdit }: L
       placeholder={translate(placeholderKey)}
       value={value}
       onChangeText={changeText}
+      onSubmitEditing={() => changeText(`${value}\n`)}
+      submitBehavior="submit"
+      enterKeyHint="next"
       error={fieldState.invalid ? translate('editor.textTooLong', { maximum }) : warning}
       accessory={
         <IconButton

@@ -3,10 +3,11 @@ import { useWindowDimensions } from 'react-native';
 
 import type { Recipe } from '@domain/recipes/recipe';
 import { contentWidth, space } from '@presentation/base/theme/tokens';
+import { LIST_KEYBOARD_PROPS } from '@presentation/base/widgets/layout/keyboard-views';
 
 import { RecipeTile, TILE_MARGIN } from '../items/recipe-tile';
 
-const MIN_PHONE_CARD_WIDTH = 150;
+const MIN_PHONE_CARD_WIDTH = 175;
 const MIN_WIDE_CARD_WIDTH = 260;
 const POSITION_OPTIONS = { disabled: true };
 
@@ -24,7 +25,7 @@ export function RecipeGrid({ recipes }: { recipes: Recipe[] }) {
       keyExtractor={(recipe) => recipe.id}
       renderItem={({ item }) => <RecipeTile recipe={item} />}
       maintainVisibleContentPosition={POSITION_OPTIONS}
-      keyboardShouldPersistTaps="handled"
+      {...LIST_KEYBOARD_PROPS}
       contentContainerStyle={{
         paddingHorizontal: (width - gridWidth) / 2 + space.lg - TILE_MARGIN,
         paddingBottom: space.lg,

@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { layout } from '@presentation/base/theme/layout';
 import { radius, space } from '@presentation/base/theme/tokens';
 import { IconButton } from '@presentation/base/widgets/buttons/button';
 import { RowGroup } from '@presentation/base/widgets/layout/card';
+import { LocalImage } from '@presentation/base/widgets/media/local-image';
 import { AppText } from '@presentation/base/widgets/text/app-text';
 import { useTranslator } from '@presentation/i18n/use-translator';
 
@@ -31,7 +31,7 @@ export function PageList({ pageUris, isLocked, onChange }: PageListProps) {
         const name = translate('scan.page', { number });
         return (
           <View key={uri} style={styles.row}>
-            <Image source={{ uri }} accessibilityLabel={name} contentFit="cover" style={styles.thumbnail} />
+            <LocalImage uri={uri} accessibilityLabel={name} contentFit="cover" style={styles.thumbnail} />
             <AppText variant="strong" style={layout.fill}>
               {name}
             </AppText>

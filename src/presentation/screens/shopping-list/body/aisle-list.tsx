@@ -5,6 +5,7 @@ import type { ListSection } from '@domain/shopping/list-layout';
 import type { ShoppingRow } from '@domain/shopping/shopping-row';
 import { useWorkspace } from '@presentation/base/hooks/use-workspace';
 import { columns, layout } from '@presentation/base/theme/layout';
+import { LIST_KEYBOARD_PROPS } from '@presentation/base/widgets/layout/keyboard-views';
 import { ListHeading } from '@presentation/base/widgets/layout/list-heading';
 import { useTranslator } from '@presentation/i18n/use-translator';
 
@@ -26,7 +27,7 @@ export const AisleList = memo(function AisleList({ sections, onEditRow }: AisleL
       keyExtractor={(slotKey) => slotKey}
       initialNumToRender={16}
       windowSize={9}
-      keyboardShouldPersistTaps="handled"
+      {...LIST_KEYBOARD_PROPS}
       onTouchStart={listView.pinLayout}
       contentContainerStyle={[columns.list, layout.listEnd]}
       renderSectionHeader={({ section: { key } }) => (

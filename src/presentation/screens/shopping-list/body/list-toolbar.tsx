@@ -87,7 +87,7 @@ export function ListToolbar() {
 }
 
 const styles = StyleSheet.create({
-  secondLine: { minHeight: minHeight.button, marginBottom: -space.xs },
+  secondLine: { minHeight: minHeight.button, marginBottom: -space.sm },
   progress: { gap: space.xs },
   clearButton: { maxWidth: '65%', paddingRight: 0 },
 });

@@ -13,35 +13,33 @@ import { AppText } from '@presentation/base/widgets/text/app-text';
 import { joinParts } from '@presentation/i18n/formats';
 import { useTranslator } from '@presentation/i18n/use-translator';
 
-import { describeCoverage, describeOrigin, getMemberName } from '../model/row-caption';
+import { RowCaption } from './row-caption';
 
 interface ListRowProps {
   slotKey: string;
   onEdit(row: ShoppingRow): void;
 }
 
-/** The caption is always exactly one line, so a check never changes the row's height. */
 export const ListRow = memo(function ListRow({ slotKey, onEdit }: ListRowProps) {
   const { listView, listActions, roster, scope } = useWorkspace();
-  const translator = useTranslator();
+  const { translate, locale } = useTranslator();
   const slot = useStore(listView.store, (state) => state.slots.get(slotKey));
   const members = useStore(roster.store, (state) => state.members);
   if (!slot) return null;
 
-  const { translate, locale } = translator;
+  const getMemberName = (userId: string) =>
+    members.find((member) => member.user_id === userId)?.display_name ?? translate('list.formerMember');
   const { row, isRemoved } = slot;
   const isDone = row.isChecked || isRemoved;
   const tone = isDone ? 'muted' : 'text';
   const amount = formatAmount(row, locale);
-  const coverage = isRemoved ? translate('list.removedRow') : describeCoverage(row, translator);
   const checkerKey = row.checkedBy === scope.userId ? 'list.checkedByYou' : 'list.checkedBy';
-  const checker = row.checkedBy && translate(checkerKey, { name: getMemberName(members, row.checkedBy, translate) });
+  const checkerText = row.checkedBy && translate(checkerKey, { name: getMemberName(row.checkedBy) });
 
   function toggleRow(): void {
     const overrulingUserId = listActions.toggleRow(row);
     void captureResult(() => impactAsync(ImpactFeedbackStyle.Light));
-    if (overrulingUserId)
-      showToast(translate('list.justChecked', { name: getMemberName(members, overrulingUserId, translate) }));
+    if (overrulingUserId) showToast(translate('list.justChecked', { name: getMemberName(overrulingUserId) }));
   }
 
   return (
@@ -68,14 +66,7 @@ export const ListRow = memo(function ListRow({ slotKey, onEdit }: ListRowProps) 
         )}
         {row.label}
       </AppText>
-      <AppText variant="caption" tone="muted" numberOfLines={1}>
-        {coverage !== '' && (
-          <AppText variant="label" tone={row.insufficientStock || isRemoved ? 'accent' : 'primary'}>
-            {`${coverage} · `}
-          </AppText>
-        )}
-        {joinParts([checker, describeOrigin(row, translate)])}
-      </AppText>
+      <RowCaption {...slot} checkerText={checkerText} />
     </CheckRow>
   );
 });

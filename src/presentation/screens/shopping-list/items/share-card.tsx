@@ -57,7 +57,7 @@ export function ShareCard({
             variant="text"
             label={translate('list.removeRecipe')}
             onPress={() => onRemoveRecipe(source)}
-            style={layout.fill}
+            style={styles.removeButton}
           />
         )}
       </View>
@@ -65,4 +65,7 @@ export function ShareCard({
   );
 }
 
-const styles = StyleSheet.create({ controls: { alignItems: 'flex-start', padding: space.md, paddingTop: 0 } });
+const styles = StyleSheet.create({
+  controls: { alignItems: 'flex-start', padding: space.md, paddingTop: 0 },
+  removeButton: { flex: 1.8, paddingHorizontal: 0 },
+});
