@@ -277,7 +277,7 @@ service cloud.firestore {
         }
 
         function getChunkBytes() {
-          return 900000;
+          return 675000;
         }
 
         function getMaxBytes() {
@@ -322,14 +322,16 @@ service cloud.firestore {
         allow delete: if canDeleteMedia();
 
         match /chunks/{chunkIndex} {
-          function isChunk(content) {
+          // Four characters of base64 hold three bytes, and padding adds up to two.
+          function isChunk(base64) {
+            let paddedSize = base64.size() / 4 * 3;
             return chunkIndex.matches('0|[1-9][0-9]{0,3}')
-              && content is bytes && isInteger(content.size(), 1, getChunkBytes())
-              && int(chunkIndex) * getChunkBytes() + content.size() <= getMaxBytes();
+              && base64 is string && isInteger(paddedSize, 1, getChunkBytes())
+              && int(chunkIndex) * getChunkBytes() + paddedSize <= getMaxBytes() + 2;
           }
 
           allow read: if isMember(householdId);
-          allow create, update: if isMediaWrite(['bytes']) && isChunk(request.resource.data.bytes);
+          allow create, update: if isMediaWrite(['base64']) && isChunk(request.resource.data.base64);
           allow delete: if canDeleteMedia();
         }
       }

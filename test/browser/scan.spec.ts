@@ -1,7 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import type { Ingredient } from '@domain/ingredients/ingredient';
-
 import { createTestHousehold } from '../support/accounts';
 import { buildPhoto } from '../support/build-export-file';
 import { chooseFiles } from './support/files';

@@ -1,7 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import type { Recipe } from '@domain/recipes/recipe';
-
 import { createTestHousehold, createTwoMemberHousehold } from '../support/accounts';
 import { seedListItems, seedRecipes } from '../support/seed-documents';
 import { expect, test } from './support/fixtures';

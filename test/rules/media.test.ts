@@ -31,7 +31,7 @@ beforeAll(async () => {
 });
 
 const buildManifest = (size: number) => ({ size, chunk_count: Math.ceil(size / MEDIA_CHUNK_BYTES) });
-const buildChunk = (size: number) => ({ bytes: Bytes.fromBase64String(Buffer.alloc(size).toString('base64')) });
+const buildChunk = (size: number) => ({ base64: Buffer.alloc(size).toString('base64') });
 const buildExpiry = (lifetimeMs = TEMPORARY_MEDIA_LIFETIME_MS) => ({
   expires_at: Timestamp.fromMillis(Date.now() + lifetimeMs),
 });
@@ -176,7 +176,8 @@ describe.each([
   it('allows a full chunk', () => assertSucceeds(writeChunk(0, MEDIA_CHUNK_BYTES)));
   it('denies an oversized chunk', () => assertFails(writeChunk(0, MEDIA_CHUNK_BYTES + 1)));
   it('allows a chunk that ends at the limit', () => assertSucceeds(writeChunk(lastChunkIndex, lastChunkBytes)));
-  it('denies a chunk that ends past the limit', () => assertFails(writeChunk(lastChunkIndex, lastChunkBytes + 1)));
+  it('denies a chunk that ends one base64 group past the limit', () =>
+    assertFails(writeChunk(lastChunkIndex, lastChunkBytes + 3)));
   it('denies a chunk that starts past the limit', () => assertFails(writeChunk(lastChunkIndex + 1, 1)));
 });
 
@@ -192,6 +193,8 @@ it.each(['-1', '00', 'first'])('denies the chunk index %s', async (chunkIndex) =
   await assertFails(writeMedia(`${await prepareMediaPath('photo')}/chunks/${chunkIndex}`, buildChunk(10)));
 });
 
-it('denies a chunk whose content is a string', async () => {
-  await assertFails(writeMedia(`${await prepareMediaPath('photo')}/chunks/0`, { bytes: 'text' }));
+it('denies a chunk whose content is no string', async () => {
+  await assertFails(
+    writeMedia(`${await prepareMediaPath('photo')}/chunks/0`, { base64: Bytes.fromBase64String('AAAAAAAA') }),
+  );
 });

@@ -10,9 +10,9 @@ import type { Membership } from '../platform/access';
 const CACHED_CHUNK_COUNT = 8;
 
 async function fetchChunk(firestore: Firestore, path: string, chunkIndex: number): Promise<Uint8Array> {
-  const bytes: unknown = (await firestore.doc(`${path}/chunks/${chunkIndex}`).get()).get('bytes');
-  if (!Buffer.isBuffer(bytes)) throw new FailureError('not_found', `Chunk ${chunkIndex} of ${path} is missing`);
-  return bytes;
+  const base64: unknown = (await firestore.doc(`${path}/chunks/${chunkIndex}`).get()).get('base64');
+  if (typeof base64 !== 'string') throw new FailureError('not_found', `Chunk ${chunkIndex} of ${path} is missing`);
+  return Buffer.from(base64, 'base64');
 }
 
 /** Opens a stored object for random access. The caller must have checked that `path` is in the user's household. */
@@ -64,7 +64,10 @@ export function listMediaDocuments(
   const ownership = { household_id: owner.householdId, created_by: owner.userId };
   const chunks = Array.from({ length: Math.ceil(bytes.length / MEDIA_CHUNK_BYTES) }, (_, chunkIndex) => {
     const chunk = bytes.subarray(chunkIndex * MEDIA_CHUNK_BYTES, (chunkIndex + 1) * MEDIA_CHUNK_BYTES);
-    return { path: `${path}/chunks/${chunkIndex}`, data: { ...ownership, bytes: chunk } };
+    return {
+      path: `${path}/chunks/${chunkIndex}`,
+      data: { ...ownership, base64: Buffer.from(chunk).toString('base64') },
+    };
   });
   return [...chunks, { path, data: { ...ownership, size: bytes.length, chunk_count: chunks.length } }];
 }

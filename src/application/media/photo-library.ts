@@ -3,7 +3,7 @@ import { MAX_IMAGE_EDGE_PX, parseMediaPath, THUMBNAIL_EDGE_PX } from '@domain/me
 
 import { toWriteFailure } from '../storage/json-storage';
 import type { WorkspaceContext } from '../workspace-context';
-import { listPhotoPaths, startPhotoTransfers } from './photo-transfers';
+import { listPhotoPaths, listRecipePhotoPaths, startPhotoTransfers } from './photo-transfers';
 
 export type PhotoLibrary = ReturnType<typeof startPhotoLibrary>;
 
@@ -13,6 +13,8 @@ export function startPhotoLibrary(context: WorkspaceContext) {
   const { fileCache, mediaStore, imageSource, connectivity, createId } = services;
   const transfers = startPhotoTransfers(context);
   const runningLoads = new Map<string, Promise<string | null>>();
+  /** A new photo's files exist before anything refers to them. */
+  const addedPaths: string[] = [];
 
   function reportWriteError(error: unknown): null {
     reportFailure(toWriteFailure(error));
@@ -40,8 +42,7 @@ export function startPhotoLibrary(context: WorkspaceContext) {
   const unsubscribeFromSync = sync.data.subscribe(({ completeCollections }) => {
     if (!completeCollections.includes('recipes')) return;
     unsubscribeFromSync();
-    const listUsedPaths = () => [...sync.getRecords().recipes.values()].flatMap((recipe) => recipe.photo_path ?? []);
-    pruneCache(listUsedPaths).catch(reportWriteError);
+    pruneCache(() => [...addedPaths, ...listRecipePhotoPaths(sync)]).catch(reportWriteError);
   });
 
   return {
@@ -57,6 +58,7 @@ export function startPhotoLibrary(context: WorkspaceContext) {
       return captureResult(async () => {
         const photoId = createId();
         const [thumbnailPath, photoPath] = listPhotoPaths(scope.householdId, photoId);
+        addedPaths.push(photoPath);
         await fileCache.writeFile(thumbnailPath, thumbnail.value);
         await fileCache.writeFile(photoPath, photo.value);
         await transfers.enqueueTransfer('upload', photoId);

@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Result } from '@core/result';
 import { buildMediaPath } from '@domain/media/media-path';
 
 import { getQueuePrefix, QUEUE_ROOT_PREFIX } from '../storage/storage-format';
+import type { SyncEngine } from '../sync/sync-engine';
 import type { WorkspaceContext } from '../workspace-context';
 
 const RETRY_DELAY_MS = 5000;
@@ -13,6 +13,10 @@ type Operation = 'upload' | 'remove';
 /** The thumbnail comes first, because other members see the grid first. */
 export function listPhotoPaths(householdId: string, id: string): [thumbnailPath: string, photoPath: string] {
   return [buildMediaPath({ householdId, kind: 'thumbnail', id }), buildMediaPath({ householdId, kind: 'photo', id })];
+}
+
+export function listRecipePhotoPaths(sync: SyncEngine): string[] {
+  return [...sync.getRecords().recipes.values()].flatMap((recipe) => recipe.photo_path ?? []);
 }
 
 /** The durable queue of photos to upload and to remove. An upload takes its bytes from the file cache. */
@@ -33,24 +37,34 @@ export function startPhotoTransfers({ scope, services, sync }: WorkspaceContext)
     store.setState({ pendingUploadCount: (await listPhotoIds('upload')).length });
   }
 
-  /** A photo that was replaced before its upload has no file any more, and nothing is left to do. */
-  async function uploadFile(path: string): Promise<Pick<Result, 'ok'>> {
-    const bytes = await fileCache.readFile(path);
-    return bytes ? mediaStore.put(path, bytes) : { ok: true };
+  /** A photo that was replaced before its upload has no files any more, and nothing is left to do. */
+  async function uploadFiles(paths: string[]): Promise<boolean> {
+    for (const path of paths) {
+      const bytes = await fileCache.readFile(path);
+      if (bytes && !(await mediaStore.put(path, bytes)).ok) return false;
+    }
+    return true;
   }
 
-  /** Returns whether every queued transfer of `operation` has succeeded. */
+  /** Waits for the change that stopped using the photo. If that change was discarded, the photo stays. */
+  async function removeFiles(paths: string[]): Promise<boolean> {
+    const { pendingCount, completeCollections } = sync.data.getState();
+    if (pendingCount > 0 || !completeCollections.includes('recipes')) return false;
+    if (listRecipePhotoPaths(sync).some((usedPath) => paths.includes(usedPath))) return true;
+
+    const results = await Promise.all(paths.map((path) => mediaStore.remove(path)));
+    return results.every((result) => result.ok);
+  }
+
+  /** Returns whether every queued transfer of `operation` is done. */
   async function runOperation(operation: Operation): Promise<boolean> {
-    const transferFile = operation === 'upload' ? uploadFile : mediaStore.remove;
+    const transferFiles = operation === 'upload' ? uploadFiles : removeFiles;
     let isComplete = true;
 
     for (const photoId of await listPhotoIds(operation)) {
-      // A photo stays on the server until the change that stops referring to it has been delivered.
-      const mustWait = operation === 'remove' && sync.data.getState().pendingCount > 0;
-      if (isStopped || mustWait || !connectivity.isOnline()) return false;
-
-      const results = await Promise.all(listPhotoPaths(scope.householdId, photoId).map((path) => transferFile(path)));
-      if (results.every((result) => result.ok)) await storage.removeKeys([getPrefix(operation) + photoId]);
+      if (isStopped || !connectivity.isOnline()) return false;
+      const isDone = await transferFiles(listPhotoPaths(scope.householdId, photoId));
+      if (isDone) await storage.removeKeys([getPrefix(operation) + photoId]);
       else isComplete = false;
     }
     return isComplete;

@@ -7,9 +7,11 @@ export const MAX_BULK_FILE_BYTES = 500 * MEGABYTE;
 
 /**
  * In Firestore, a media path is the path of a manifest `{household_id, created_by, size, chunk_count}` that is written
- * after its chunks `<path>/chunks/<index>` `{household_id, created_by, bytes}`. Every chunk but the last is this long.
+ * after its chunks `<path>/chunks/<index>` `{household_id, created_by, base64}`. Every chunk but the last holds this
+ * many bytes, which are 900,000 characters. A chunk is text because Firestore's React Native build overflows the stack
+ * when it decodes a bytes field of more than about 128 KB.
  */
-export const MEDIA_CHUNK_BYTES = 900_000;
+export const MEDIA_CHUNK_BYTES = 675_000;
 
 /** Manifests and chunks of scan images and bulk files also hold the timestamp `expires_at`, for the TTL policy. */
 export const TEMPORARY_MEDIA_LIFETIME_MS = 3 * 24 * 60 * 60 * 1000;

@@ -1,4 +1,5 @@
-import { Bytes, doc, getDoc, setDoc, Timestamp, writeBatch } from 'firebase/firestore/lite';
+import { fromByteArray, toByteArray } from 'base64-js';
+import { doc, getDoc, setDoc, Timestamp, writeBatch } from 'firebase/firestore/lite';
 import { z } from 'zod';
 
 import { applyTimeout } from '@core/async';
@@ -64,7 +65,7 @@ export function createFirestoreMediaStore({
     async function uploadChunk(chunkIndex: number): Promise<void> {
       const start = chunkIndex * MEDIA_CHUNK_BYTES;
       const bytes = await source.readRange(start, Math.min(start + MEDIA_CHUNK_BYTES, source.size));
-      await writeDocument(`${path}/chunks/${chunkIndex}`, { ...metadata, bytes: Bytes.fromUint8Array(bytes) });
+      await writeDocument(`${path}/chunks/${chunkIndex}`, { ...metadata, base64: fromByteArray(bytes) });
     }
 
     while (remainingIndexes.length > 0 && !signal?.aborted) {
@@ -85,7 +86,7 @@ export function createFirestoreMediaStore({
         const bytes = new Uint8Array(size);
         for (const chunkIndex of listChunkIndexes(size)) {
           const chunk = await readDocument(`${path}/chunks/${chunkIndex}`);
-          bytes.set(chunk.bytes.toUint8Array(), chunkIndex * MEDIA_CHUNK_BYTES);
+          bytes.set(toByteArray(chunk.base64), chunkIndex * MEDIA_CHUNK_BYTES);
         }
         return bytes;
       }),

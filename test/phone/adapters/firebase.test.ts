@@ -35,16 +35,14 @@ async function captureUploadRequest(bytes: Uint8Array) {
   return jest.mocked(fetch).mock.calls.find(([url]) => getMethodName(url) === 'commit')?.[1];
 }
 
-/** Answers both ways of reading a document, `batchGet` and a plain GET, with the manifest or the only chunk. */
+/** Answers each read with the manifest or the only chunk. */
 function servePhoto(bytes: Buffer): void {
-  jest.mocked(fetch).mockImplementation(async (url, request) => {
-    const isBatch = getMethodName(url) === 'batchGet';
-    const name: string = isBatch ? JSON.parse(String(request?.body)).documents[0] : String(url);
+  jest.mocked(fetch).mockImplementation(async (_url, request) => {
+    const name: string = JSON.parse(String(request?.body)).documents[0];
     const fields = name.includes('/chunks/')
-      ? { bytes: { bytesValue: bytes.toString('base64') } }
+      ? { base64: { stringValue: bytes.toString('base64') } }
       : { size: { integerValue: bytes.length }, chunk_count: { integerValue: 1 } };
-    const document = { name, fields, updateTime: new Date().toISOString() };
-    return Response.json(isBatch ? [{ found: document }] : document);
+    return Response.json([{ found: { name, fields, updateTime: new Date().toISOString() } }]);
   });
 }
 
@@ -81,8 +79,8 @@ test('a REST write encodes every byte value', async () => {
 
   const request = await captureUploadRequest(bytes);
 
-  const { bytesValue } = JSON.parse(String(request?.body)).writes[0].update.fields.bytes;
-  expect(new Uint8Array(Buffer.from(bytesValue, 'base64'))).toEqual(bytes);
+  const { stringValue } = JSON.parse(String(request?.body)).writes[0].update.fields.base64;
+  expect(new Uint8Array(Buffer.from(stringValue, 'base64'))).toEqual(bytes);
 });
 
 test('a photo of a full chunk can be downloaded', async () => {

@@ -10,7 +10,6 @@ import { IconButton } from '@presentation/base/widgets/buttons/button';
 import { showToast } from '@presentation/base/widgets/feedback/toast';
 import { CheckRow } from '@presentation/base/widgets/layout/check-row';
 import { AppText } from '@presentation/base/widgets/text/app-text';
-import { joinParts } from '@presentation/i18n/formats';
 import { useTranslator } from '@presentation/i18n/use-translator';
 
 import { RowCaption } from './row-caption';
