@@ -116,8 +116,8 @@ function simulateDetection(photo: GrayImage, fontSize: number, random: Random): 
 }
 
 /** Renders `text` in a random font as the strip that the recognizer would cut out of a photo. */
-export async function renderSampleStrip(text: string, random: Random): Promise<GrayImage> {
+export async function renderSampleStrip(text: string, stretch: number, random: Random): Promise<GrayImage> {
   const fontSize = random.drawBoolean(0.65) ? random.drawNumber(13, 22) : random.drawNumber(22, 42);
   const photo = await simulatePhoto(addMargin(await typesetText(text, random), random), fontSize, random);
-  return extractStrip(photo, simulateDetection(photo, fontSize, random));
+  return extractStrip(photo, simulateDetection(photo, fontSize, random), stretch);
 }

@@ -10,12 +10,12 @@ export interface TrainingSample {
 }
 
 /** Renders `count` lines and encodes each once. PaddleOCR's weights stay frozen, so its frames serve every epoch. */
-export async function createTrainingSamples(count: number, random: Random): Promise<TrainingSample[]> {
+export async function createTrainingSamples(count: number, stretch: number, random: Random): Promise<TrainingSample[]> {
   const encodeFrames = await loadFrameEncoder();
   const samples: TrainingSample[] = [];
   while (samples.length < count) {
     const text = createSampleText(random);
-    samples.push({ text, frames: await encodeFrames(await renderSampleStrip(text, random)) });
+    samples.push({ text, frames: await encodeFrames(await renderSampleStrip(text, stretch, random)) });
   }
   return samples;
 }

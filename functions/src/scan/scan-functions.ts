@@ -3,12 +3,12 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { FailureError } from '@core/failure';
 import { MAX_IMAGE_BYTES, parseMediaPath } from '@domain/media/media-path';
 
+import type { PageRecognizer } from './page-recognizer';
+import { scanRecipe } from './scan-recipe';
 import { openMedia, removeMedia } from '../media/server-media';
 import { requireMembership } from '../platform/access';
 import { defineCallable } from '../platform/define-callable';
 import { enforceRateLimit, type RateLimit } from '../platform/rate-limit';
-import type { PageRecognizer } from './page-recognizer';
-import { scanRecipe } from './scan-recipe';
 
 export const SCAN_RATE_LIMIT: RateLimit = { action: 'extractScan', maxCount: 60, windowMs: 60 * 60 * 1000 };
 

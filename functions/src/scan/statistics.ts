@@ -1,6 +1,6 @@
 /** Returns the value at `fraction` (0 to 1) of the sorted `values`, or 0 when there are none. */
 export function getQuantile(values: ArrayLike<number>, fraction: number): number {
-  return Float64Array.from(values).sort()[Math.floor(fraction * (values.length - 1))] ?? 0;
+  return new Float64Array(values).sort()[Math.floor(fraction * (values.length - 1))] ?? 0;
 }
 
 export function getMedian(values: ArrayLike<number>): number {
@@ -12,7 +12,7 @@ export function clampNumber(value: number, minimum: number, maximum: number): nu
 }
 
 export function getMean(values: ArrayLike<number>): number {
-  return Float64Array.from(values).reduce((sum, value) => sum + value, 0) / Math.max(values.length, 1);
+  return new Float64Array(values).reduce((sum, value) => sum + value, 0) / Math.max(values.length, 1);
 }
 
 /** Returns the integers from 0 up to, but not including, `length`. */

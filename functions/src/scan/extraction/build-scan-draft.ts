@@ -14,7 +14,7 @@ import { hasCookingVerb } from './wording';
 import { findLabelledFacts } from '../../drafts/labelled-facts';
 import { parseNutritionText } from '../../drafts/nutrition';
 import { arrangePage } from '../layout/arrange-page';
-import { splitIntoRuns, type TextLine } from '../layout/text-line';
+import { joinWords, splitIntoRuns, unwrapLines, type TextLine } from '../layout/text-line';
 import type { RecognizedLine } from '../page-recognizer';
 
 function readBody(lines: TextLine[]) {
@@ -45,6 +45,14 @@ function removeOtherRecipes(lines: TextLine[], titleLines: TextLine[]): TextLine
   return [...lines.slice(0, titleIndex).filter((line) => isBesideTitle(line) || isIntroductory(line)), ...ownLines];
 }
 
+/** Returns the text of each line, where a final number stays with the word after it: "für 4 | Personen". */
+function listFactTexts(lines: TextLine[]): string[] {
+  const continuesNumber = (line: TextLine, previous: TextLine) => /\d$/.test(previous.text) && /^\D+$/.test(line.text);
+  return splitIntoRuns(lines, (line, previous) => !continuesNumber(line, previous))
+    .map(unwrapLines)
+    .map(joinWords);
+}
+
 function addAisle(ingredient: DraftIngredient): DraftIngredient {
   const [purchase] = listPurchases(parseIngredientLine(ingredient.text));
   return { ...ingredient, aisle: purchase ? identifyFood(purchase.name).aisle : null };
@@ -66,7 +74,7 @@ export function buildScanDraft(pages: RecognizedLine[][]): RecipeDraft {
 
   return {
     ...EMPTY_DRAFT,
-    ...findLabelledFacts(lines.map(({ text }) => text)),
+    ...findLabelledFacts(listFactTexts(lines)),
     title: truncateText(formatTitle(titleLines), RECIPE_LIMITS.titleLength),
     ingredients: ingredients.map(addAisle),
     steps,

@@ -1,6 +1,7 @@
 import type { Unit } from '@domain/ingredients/ingredient';
 import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 
+import { correctFoodName } from './correct-food-name';
 import { joinWords } from '../layout/text-line';
 import type { RecognizedWord } from '../page-recognizer';
 
@@ -10,6 +11,7 @@ const MIN_WORD_CONFIDENCE = 0.5;
 /** Misreadings of the amount that starts an ingredient line, with what they most likely are. */
 const AMOUNT_CORRECTIONS: [RegExp, string][] = [
   [/^[lI](?= |[lI] )/, '1'],
+  [/^[lI](?=\p{Lu}\p{Ll})|^I(?=[bfhjkpwyz])/u, '1 '], // "lZwiebel", "Iyellow"
   [/^(\d) ?[I|] |^(\d) 1 (?=\p{L})/u, '$1$2 l '],
   [/^(\d{2,4}) 9 /, '$1 g '],
   [/^(\d?)%(?= )/, '$1½'],
@@ -44,12 +46,16 @@ function isUncertain({ text, confidence }: RecognizedWord): boolean {
   return confidence < (/\p{N}/u.test(text) ? MIN_NUMBER_CONFIDENCE : MIN_WORD_CONFIDENCE);
 }
 
+function trimPunctuation(text: string): string {
+  return text.replace(/^[–-] ?|[,;]$|(?<=\p{L}{5})\.$/gu, '');
+}
+
 /** Returns the text of one list item, and whether the user should compare it with the page. */
 export function checkIngredient(words: RecognizedWord[]): { text: string; isDoubtful: boolean } {
-  const recognizedText = joinWords(words).replace(/^[–-] ?|[,;]$|(?<=\p{L}{4})\.$/gu, '');
+  const recognizedText = trimPunctuation(joinWords(words));
   const text = AMOUNT_CORRECTIONS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    recognizedText,
+    trimPunctuation(correctFoodName(words)),
   );
   const isDoubtful =
     text !== recognizedText || words.some(isUncertain) || MALFORMED_AMOUNT.test(text) || !hasPlausibleAmount(text);

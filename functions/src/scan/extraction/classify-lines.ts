@@ -2,10 +2,17 @@ import { readHeading } from '@domain/ingredients/headings';
 import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 
 import { isFactLine, statesNutrition } from './facts';
-import { endsSentence, hasCookingVerb, namesFood, splitSentences, startsWithQuantity, STEP_NUMBER } from './wording';
+import {
+  endsSentence,
+  hasCookingVerb,
+  namesFood,
+  readLeadingLabel,
+  splitSentences,
+  startsWithQuantity,
+  STEP_NUMBER,
+} from './wording';
 import { namesKnownFood, splitCommaList } from '../../drafts/ingredient-lines';
-import { classifySectionLabel } from '../../drafts/section-labels';
-import { getPitch, type TextLine } from '../layout/text-line';
+import { followsGap, isSameBlock, type TextLine } from '../layout/text-line';
 
 /** Evidence that a line belongs to an ingredient list (positive) or to running text (negative). */
 const WEIGHTS = {
@@ -28,14 +35,12 @@ const MAX_TYPICAL_WORD_COUNT = 7;
 
 /** The evidence that it takes to change between list and running text. */
 const SWITCH_COSTS = { betweenBlocks: 0.4, afterGap: 1, afterSentence: 2, withinText: 4 };
-/** A pitch this many times the neighboring one is a gap. */
-const GAP_RATIO = 1.25;
 
 const FUNCTION_WORDS =
   /\b(?:the|then|until|is|are|was|it|you|that|this|will|die|den|das|ist|sie|man|dann|darin|alles|bis|minutes|minuten)\b/gi;
 
 function scoreLine({ text, words }: TextLine): number {
-  const label = classifySectionLabel(text.replace(/:.*/, ''));
+  const label = readLeadingLabel(text);
   if (label) return label === 'ingredients' ? WEIGHTS.sectionLabel : -WEIGHTS.sectionLabel;
   if (isFactLine(text) && !endsSentence(text)) return 0;
   if (readHeading(text) && !hasCookingVerb(text) && /^\p{Lu}[^.]*$/u.test(text)) return WEIGHTS.groupHeading;
@@ -59,10 +64,8 @@ function scoreLine({ text, words }: TextLine): number {
 }
 
 function getSwitchCost(lines: TextLine[], index: number): number {
-  const getPitchAbove = (lineIndex: number) => getPitch(lines[lineIndex - 1], lines[lineIndex]);
-  const pitch = getPitchAbove(index);
-  if (pitch === Infinity) return SWITCH_COSTS.betweenBlocks;
-  if (pitch > GAP_RATIO * Math.min(getPitchAbove(index - 1), getPitchAbove(index + 1))) return SWITCH_COSTS.afterGap;
+  if (!isSameBlock(lines[index - 1], lines[index])) return SWITCH_COSTS.betweenBlocks;
+  if (followsGap(lines, index)) return SWITCH_COSTS.afterGap;
   const isSentenceStart =
     endsSentence(lines[index - 1]?.text ?? '') || /^(?:\d\W* )?\p{Lu}/u.test(lines[index]?.text ?? '');
   return isSentenceStart ? SWITCH_COSTS.afterSentence : SWITCH_COSTS.withinText;

@@ -7,7 +7,7 @@ const FACT_FILLER =
   /\b(?:for|fur|prep|preparation|cook|cooking|bake|baking|total|active|ready|in|about|ca|etwa|to|bis|plus|chilling|resting|zubereitung|vorbereitung|backen|garen|easy|einfach|mittel|two|four|six|eight|zwei|vier|sechs|[a-z])\b/g;
 const YIELD_STATEMENT = /^\W*(?:serves|makes|yields?|ergibt|reicht fur)\b.{0,12}\d|^fur (?:ca\. )?\d+ stucke?\W*$/;
 const NUTRITION_STATEMENT =
-  /\d ?(?:kcal|kj|calories|kalorien)\b|^\W*(?:(?:per|pro|je) (?:serving|portion|person|stuck)|nahrwert|nutrition|calories)/;
+  /\d ?(?:kcal|kj|calories|kalorien)\b|\b(?:carbs|carbohydrates?|kohlenhydrate)\b:? \d|\d ?g (?:carbs?|carbohydrates?|kohlenhydrate|kh)\b|^\W*(?:(?:per|pro|je) (?:serving|portion|person|stuck)|nahrwert|nutrition|calories)/;
 
 /** Returns whether `text` states only servings or times: "Serves 4", "4 Portionen | Garzeit: 30 Min.". */
 export function isFactLine(text: string): boolean {

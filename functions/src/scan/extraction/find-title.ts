@@ -61,9 +61,18 @@ export function findTitleLines(lines: TextLine[], listLines: Set<TextLine>): Tex
   const candidates = lines.filter(
     (line) => canBeTitle(line) && (isDisplayType(line) || (!listLines.has(line) && isPlainTitle(line, lines))),
   );
-  const mainLine = findMaxBy(candidates, (line) => scoreTitle(line, lines, bodyHeight));
-  if (!mainLine || !isDisplayType(mainLine)) return mainLine ? [mainLine] : [];
+  const bestLine = findMaxBy(candidates, (line) => scoreTitle(line, lines, bodyHeight));
+  if (!bestLine || !isDisplayType(bestLine)) return bestLine ? [bestLine] : [];
 
+  // Of several recipes the first is read, so an equal title before the first list takes precedence over a later one.
+  const firstListIndex = lines.findIndex((line) => listLines.has(line) && !isDisplayType(line));
+  const precedesList = (line: TextLine) => lines.indexOf(line) < firstListIndex;
+  const mainLine = [bestLine, ...findOtherTitles(lines, [bestLine])].find(precedesList) ?? bestLine;
+  return collectTitleLines(mainLine, lines);
+}
+
+/** Returns `mainLine` with the lines above and below it that the title wraps onto. */
+function collectTitleLines(mainLine: TextLine, lines: TextLine[]): TextLine[] {
   const titleLines = new Set([mainLine]);
   for (const titleLine of titleLines) {
     for (const line of lines) {

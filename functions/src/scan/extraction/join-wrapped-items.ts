@@ -4,6 +4,7 @@ import { parseAmount } from '@domain/ingredients/parse-amount';
 import { removeListMarker } from '@domain/ingredients/parser/list-marker';
 import { tokenizeText } from '@domain/ingredients/parser/tokens';
 import { readDescriptors } from '@domain/ingredients/steps/descriptors';
+import { VAGUE_QUANTITIES } from '@domain/ingredients/vocabulary/amount-words';
 
 import { namesFood, startsWithQuantity } from './wording';
 import { classifySectionLabel } from '../../drafts/section-labels';
@@ -27,7 +28,7 @@ const MIN_BULLETED_SHARE = 0.8;
 
 const LINKING_WORD =
   'and|or|of|for|to|with|into|in|plus|about|from|such|as|und|oder|mit|zum|zur|für|aus|von|vom|ohne|nach|à|&';
-const OPEN_ENDING = new RegExp(`(?:\\p{L}-|(?:^| )(?:${LINKING_WORD}|a|the|der|dem|einer|ca\\.|je|x))$`, 'u');
+const OPEN_ENDING = new RegExp(`(?:\\p{L}-|(?:^| )(?:${LINKING_WORD}|a|the|their|its|der|dem|einer|ca\\.|je|x))$`, 'u');
 const DEPENDENT_START = new RegExp(`^(?:\\(|(?:${LINKING_WORD}) (?!\\p{N}))`, 'u');
 
 function hasBullet({ text }: TextLine): boolean {
@@ -36,6 +37,13 @@ function hasBullet({ text }: TextLine): boolean {
 
 function isHeading(text: string): boolean {
   return /^\p{Lu}/u.test(text) && (readHeading(text) !== null || classifySectionLabel(text) !== null);
+}
+
+/** A single "l" or "I" is a misread "1". */
+function startsWithAmount(text: string): boolean {
+  return (
+    startsWithQuantity(text) || /^[lI] /.test(text) || VAGUE_QUANTITIES.matchPhrase(tokenizeText(text), 0) !== null
+  );
 }
 
 function hasOpenBracket(text: string): boolean {
@@ -57,7 +65,7 @@ function continuesByWording(itemText: string, previous: TextLine, line: TextLine
   return !namesFood(itemText) && /(?:^| )\p{Ll}\S*$/u.test(itemText);
 }
 
-/** An item without an amount is indented too if the list is centered or has a quantity column. */
+/** An item without an amount is indented too if the list is centered, right-aligned or has a quantity column. */
 function hasHangingIndent(firstLine: TextLine, line: TextLine, column: TextLine[]): boolean {
   const isAligned = (first: number, second: number) => Math.abs(first - second) < ALIGNMENT_TOLERANCE * line.height;
   if (line.left < firstLine.left || isAligned(line.left, firstLine.left)) return false;
@@ -69,7 +77,8 @@ function hasHangingIndent(firstLine: TextLine, line: TextLine, column: TextLine[
     .slice(0, 4);
   const isCentered = neighbors.every(({ left, right }) => isAligned((left + right) / 2, (line.left + line.right) / 2));
   const isNameColumn = neighbors.every(({ words }) => words.some(({ left }) => isAligned(left, line.left)));
-  return !isCentered && !isNameColumn;
+  const isRightAligned = neighbors.every(({ right }) => isAligned(right, line.right));
+  return !isCentered && !isRightAligned && !isNameColumn;
 }
 
 /** Groups the lines of a list that has one item per line, where a long item wraps onto further lines. */
@@ -91,7 +100,7 @@ export function joinWrappedItems(lines: TextLine[]): ItemLines[] {
     );
     const isIndented = isSameBlock(previous, line) && hasHangingIndent(item[0], line, column);
     const isTight = getPitch(previous, line) < WRAPPED_PITCH_RATIO * itemPitch;
-    if (startsWithQuantity(line.text)) return itemText.endsWith(',') && (isIndented || isTight || isBulleted);
+    if (startsWithAmount(line.text)) return itemText.endsWith(',') && (isIndented || isTight || isBulleted);
     if (DEPENDENT_START.test(line.text) || parseAmount(itemText)?.quantity) return true;
     if (fitsOnPreviousLine(previous, line, Math.max(...column.map(({ right }) => right)))) {
       return (isIndented || isTight) && continuesByWording(itemText, previous, line);

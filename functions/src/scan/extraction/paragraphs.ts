@@ -1,5 +1,5 @@
 import { isFactLine, statesNutrition } from './facts';
-import { endsSentence, hasCookingVerb, STEP_NUMBER } from './wording';
+import { endsSentence, hasCookingVerb, readLeadingLabel, STEP_NUMBER } from './wording';
 import { classifySectionLabel } from '../../drafts/section-labels';
 import {
   fitsOnPreviousLine,
@@ -18,8 +18,7 @@ const PARAGRAPH_PITCH_RATIO = 1.22;
 /** The same, where the upper line ends no sentence. */
 const UNFINISHED_PITCH_RATIO = 1.45;
 const LINE_PITCH_QUANTILE = 0.3;
-// Lengths are in line heights.
-const MAX_LINE_PITCH = 2.1;
+/** In line heights. */
 const MIN_INDENT = 0.7;
 /** The right edge of a column is measured over this many lines above and below, because it may lean. */
 const EDGE_LINE_COUNT = 3;
@@ -28,6 +27,9 @@ const MAX_FRAGMENT_WORD_COUNT = 8;
 /** "Tipp: …", "Note – …". */
 export const NOTE_LABEL =
   /^\W*(?:\S+[ -])?(?:tipps?|tips?|notes?|hinweis|info|varianten?|variations?|dazu passt|anmerkung)(?: ?[:!]| [–-] )/i;
+
+/** After an article a number is an ordinal: "auf der | 2. Schiene". */
+const ORDINAL_ARTICLE = / (?:d(?:er|ie|as|en|em)|im|am)$/;
 
 export interface Paragraph {
   lines: TextLine[];
@@ -38,36 +40,54 @@ function createParagraph(lines: TextLine[]): Paragraph {
   return { lines, text: joinWords(unwrapLines(lines).filter(({ text }) => text !== '•')) };
 }
 
-function isLabelLine({ text }: TextLine): boolean {
-  return classifySectionLabel(text) !== null && !/^\p{Ll}/u.test(text);
+function startsWithLabel(text: string): boolean {
+  return NOTE_LABEL.test(text) || (readLeadingLabel(text) !== null && !/^\p{Ll}/u.test(text));
 }
 
-function splitBlock(block: TextLine[], linePitch: number): TextLine[][] {
+function startsWithMarker(text: string): boolean {
+  return STEP_NUMBER.test(text) || text.startsWith('•');
+}
+
+/** Measures the pitch of the lines that continue a sentence. It is 0 if each line of `block` is a sentence. */
+function measureLinePitch(block: TextLine[]): number {
+  const pitches = block.flatMap((line, index) => (endsSentence(line.text) ? [] : getPitch(line, block[index + 1])));
+  return getQuantile(pitches.filter(Number.isFinite), LINE_PITCH_QUANTILE);
+}
+
+function splitBlock(block: TextLine[]): TextLine[][] {
+  const linePitch = measureLinePitch(block);
   return splitIntoRuns(block, (line, previous, paragraph) => {
-    if (isLabelLine(line) || isLabelLine(previous) || NOTE_LABEL.test(line.text)) return true;
+    if (startsWithLabel(line.text) || (paragraph.length === 1 && classifySectionLabel(previous.text))) return true;
     if (paragraph.length === 1 && previous.text.replace(STEP_NUMBER, '') === '') return false;
 
     const index = block.indexOf(line);
     const nearbyLines = block.slice(Math.max(index - EDGE_LINE_COUNT, 0), index + EDGE_LINE_COUNT);
     const isShortLine = fitsOnPreviousLine(previous, line, Math.max(...nearbyLines.map(({ right }) => right)));
     const pitchRatio = getPitch(previous, line) / linePitch;
-    const isNumbered = STEP_NUMBER.test(line.text);
-    if (/^\p{Ll}/u.test(line.text)) return pitchRatio > UNFINISHED_PITCH_RATIO;
+    if (/^\p{Ll}/u.test(line.text)) return linePitch > 0 && pitchRatio > UNFINISHED_PITCH_RATIO;
     if (!endsSentence(previous.text) && !previous.text.endsWith(':')) {
       const isHeading = paragraph.length === 1 && (isShortLine || isFactLine(previous.text));
-      return isHeading || pitchRatio > UNFINISHED_PITCH_RATIO || (isNumbered && isShortLine);
+      const isNextItem = startsWithMarker(line.text) && (isShortLine || startsWithMarker(paragraph[0].text));
+      return isHeading || pitchRatio > UNFINISHED_PITCH_RATIO || (isNextItem && !ORDINAL_ARTICLE.test(previous.text));
     }
 
-    const isIndented = paragraph.length > 1 && Math.abs(line.left - previous.left) > MIN_INDENT * line.height;
-    const isMarked = isNumbered || line.text.startsWith('•') || statesNutrition(line.text);
+    // The first line of a paragraph may be indented itself, so after it the margin is that of the next line.
+    const marginLine = paragraph.length > 1 ? previous : block[index + 1];
+    const isIndented = marginLine !== undefined && line.left - marginLine.left > MIN_INDENT * line.height;
+    const isMarked =
+      startsWithMarker(line.text) ||
+      /^\d \p{Lu}\p{Ll}/u.test(line.text) ||
+      statesNutrition(line.text) ||
+      isFactLine(line.text);
     return isMarked || isShortLine || isIndented || pitchRatio > PARAGRAPH_PITCH_RATIO;
   });
 }
 
 /** Returns whether `paragraph` is a heading, a caption or a running header rather than a sentence. */
 export function isFragment({ text }: Paragraph): boolean {
-  const isSentence = endsSentence(text) || hasCookingVerb(text) || STEP_NUMBER.test(text);
-  return !/\p{L}{3}/u.test(text) || (!isSentence && text.split(' ').length <= MAX_FRAGMENT_WORD_COUNT);
+  const wordCount = text.match(/\p{L}{2,}/gu)?.length ?? 0;
+  const isSentence = endsSentence(text) || STEP_NUMBER.test(text) || (wordCount > 1 && hasCookingVerb(text));
+  return wordCount === 0 || (!isSentence && wordCount <= MAX_FRAGMENT_WORD_COUNT);
 }
 
 /** Joins the parts of a sentence that runs on in the next column or on the next page, past headers and captions. */
@@ -78,24 +98,18 @@ function joinAcrossColumns(paragraphs: Paragraph[]): Paragraph[] {
     const openLines = joined[openIndex]?.lines ?? [];
     const [lastLine, firstLine] = [openLines.at(-1), paragraph.lines[0]];
     const isOpen = lastLine && firstLine && !endsSentence(lastLine.text) && startsColumn(lastLine, firstLine);
-    const startsAnew = isFragment(paragraph) || STEP_NUMBER.test(paragraph.text) || NOTE_LABEL.test(paragraph.text);
+    const startsAnew = isFragment(paragraph) || STEP_NUMBER.test(paragraph.text) || startsWithLabel(paragraph.text);
     const isInterrupted = joined
       .slice(openIndex)
       .some(({ text }) => classifySectionLabel(text) !== null || isFactLine(text) || statesNutrition(text));
-    if (isOpen && !startsAnew && !isInterrupted)
-      joined[openIndex] = createParagraph([...openLines, ...paragraph.lines]);
-    else joined.push(paragraph);
+    if (!isOpen || startsAnew || isInterrupted) joined.push(paragraph);
+    else joined[openIndex] = createParagraph([...openLines, ...paragraph.lines]);
   }
   return joined;
 }
 
 /** Groups `lines` of running text, given in reading order, into paragraphs. */
 export function buildParagraphs(lines: TextLine[]): Paragraph[] {
-  const paragraphs = splitIntoRuns(lines, (line, previous) => !isSameBlock(previous, line)).flatMap((block) => {
-    const pitches = block
-      .slice(1)
-      .map((line, index) => Math.min(getPitch(block[index], line), MAX_LINE_PITCH * line.height));
-    return splitBlock(block, getQuantile(pitches, LINE_PITCH_QUANTILE));
-  });
-  return joinAcrossColumns(paragraphs.map(createParagraph));
+  const blocks = splitIntoRuns(lines, (line, previous) => !isSameBlock(previous, line));
+  return joinAcrossColumns(blocks.flatMap(splitBlock).map(createParagraph));
 }

@@ -4,6 +4,7 @@ import { joinTokens, tokenizeText, type Tokens } from '@domain/ingredients/parse
 import { readDescriptors, skipDescriptors } from '@domain/ingredients/steps/descriptors';
 import { NAME_CONNECTORS, VAGUE_QUANTITIES } from '@domain/ingredients/vocabulary/amount-words';
 
+const MAX_AMOUNT_TOKEN_COUNT = 12;
 const MAX_NAME_WORD_COUNT = 3;
 
 /** "the butter" refers to a food that an earlier sentence introduced, or to something made of it. */
@@ -11,6 +12,7 @@ const DEFINITE_ARTICLE = /^(?:the|d(?:er|ie|as|en|em)|im|zum|zur|vom)$/;
 /** Words that cannot be part of a food's name in running text. */
 const NAME_BOUNDARY =
   /^(?:and|or|in|into|to|with|for|on|over|from|of|until|then|an?|the|und|oder|mit|auf|zu[mr]?|an|im|bei|unter|sowie|d(?:er|ie|as|en|em)|ein\w*)$/;
+const TIME_OR_HEAT = /^(?:min(?:s|ute[sn]?)?|seconds?|sekunden?|hours?|stunden?|std|degrees|grad)$/;
 
 interface Mention {
   text: string;
@@ -29,7 +31,7 @@ function skipFoodName(tokens: Tokens, startIndex: number, hasAmount: boolean): n
   const lastIndex = skipDescriptors(tokens, startIndex) + MAX_NAME_WORD_COUNT;
   for (let index = startIndex; index < lastIndex; index++) {
     const token = tokens[index];
-    if (token?.kind !== 'word' || NAME_BOUNDARY.test(token.key)) break;
+    if (token?.kind !== 'word' || NAME_BOUNDARY.test(token.key) || TIME_OR_HEAT.test(token.key)) break;
     // After an amount, a name that merely ends in a food will do: "2 slices fat salt pork".
     const isFood = hasAmount
       ? identifyFood(readName(tokens, index, index + 1)).aisle !== null
@@ -48,7 +50,8 @@ function skipPreparation(tokens: Tokens, startIndex: number): number {
 }
 
 function readMention(tokens: Tokens, startIndex: number): Mention | null {
-  const amountLength = readAmount(tokens.slice(startIndex, startIndex + 12))?.endIndex ?? 0;
+  const amountTokens = tokens.slice(startIndex, startIndex + MAX_AMOUNT_TOKEN_COUNT);
+  const amountLength = readAmount(amountTokens)?.endIndex ?? 0;
   const amountEndIndex = Math.max(startIndex + amountLength, VAGUE_QUANTITIES.skipPhrase(tokens, startIndex));
   const hasAmount = amountEndIndex > startIndex;
   const nameIndex = hasAmount ? NAME_CONNECTORS.skipPhrase(tokens, amountEndIndex) : startIndex;

@@ -1,9 +1,16 @@
 import { isFactLine, statesNutrition } from './facts';
 import { buildParagraphs, isFragment, NOTE_LABEL, type Paragraph } from './paragraphs';
 import { splitAtStepNumbers, type Passage } from './step-numbers';
-import { getInstructionShare, isNarrative, STEP_NUMBER } from './wording';
+import {
+  endsSentence,
+  getInstructionShare,
+  isNarrative,
+  readLeadingLabel,
+  splitSentences,
+  STEP_NUMBER,
+} from './wording';
 import { classifySectionLabel, type SectionKind } from '../../drafts/section-labels';
-import { isSameBlock, type TextLine } from '../layout/text-line';
+import { isSameBlock, startsColumn, type TextLine } from '../layout/text-line';
 
 /** The method starts with the first paragraph in which at least this share of the sentences are instructions. */
 const MIN_INSTRUCTION_SHARE = 0.5;
@@ -19,6 +26,11 @@ interface LabelledParagraph extends Paragraph {
   section: SectionKind | null;
 }
 
+function continuesSection(previous: TextLine | undefined, line: TextLine | undefined): boolean {
+  if (!previous || !line) return false;
+  return isSameBlock(previous, line) || (classifySectionLabel(previous.text) !== null && !startsColumn(previous, line));
+}
+
 /** The method's label holds for all that follows. Any other label holds only for the block of text below it. */
 function assignSections(paragraphs: Paragraph[]): LabelledParagraph[] {
   let mainSection: 'steps' | null = null;
@@ -26,9 +38,13 @@ function assignSections(paragraphs: Paragraph[]): LabelledParagraph[] {
 
   return paragraphs.flatMap((paragraph, index) => {
     const { text, lines } = paragraph;
+    if (readLeadingLabel(text) === 'steps') {
+      [mainSection, blockSection] = ['steps', null];
+      return { lines, text: text.replace(/^[^:]*:? ?/, ''), section: mainSection };
+    }
+
     const label = classifySectionLabel(text);
-    if (label === 'steps') mainSection = label;
-    if (label || STEP_NUMBER.test(text) || !isSameBlock(paragraphs[index - 1]?.lines.at(-1), lines[0])) {
+    if (label || STEP_NUMBER.test(text) || !continuesSection(paragraphs[index - 1]?.lines.at(-1), lines[0])) {
       blockSection = label === 'ingredients' ? null : label;
     }
     if (label) return [];
@@ -41,9 +57,10 @@ function assignSections(paragraphs: Paragraph[]): LabelledParagraph[] {
 function findFirstStepIndex(passages: Passage[]): number {
   const numberOneIndex = passages.findIndex(({ stepNumber }) => stepNumber === 1);
   if (numberOneIndex >= 0) return numberOneIndex;
-  return passages.findIndex(
-    ({ text, stepNumber }) => stepNumber !== null || getInstructionShare(text) >= MIN_INSTRUCTION_SHARE,
-  );
+  return passages.findIndex(({ text, stepNumber }) => {
+    const [firstSentence = ''] = splitSentences(text);
+    return stepNumber !== null || (!isNarrative(firstSentence) && getInstructionShare(text) >= MIN_INSTRUCTION_SHARE);
+  });
 }
 
 /** Drops the introduction before the steps, and the quotations and stories among them. */
@@ -51,10 +68,10 @@ function selectSteps(passages: Passage[]): string[] {
   const firstIndex = findFirstStepIndex(passages);
   if (firstIndex < 0) return [];
 
-  const isInstruction = ({ text, stepNumber }: Passage) => stepNumber !== null || getInstructionShare(text) > 0;
+  const isPlainStatement = (text: string) => endsSentence(text) && !isNarrative(text) && !text.startsWith('"');
   const method = passages
-    .slice(firstIndex, passages.findLastIndex(isInstruction) + 1)
-    .filter((passage) => isInstruction(passage) || !isNarrative(passage.text));
+    .slice(firstIndex)
+    .filter(({ text, stepNumber }) => stepNumber !== null || getInstructionShare(text) > 0 || isPlainStatement(text));
 
   const steps: Passage[] = [];
   method.forEach((passage, index) => {
@@ -70,7 +87,7 @@ function selectSteps(passages: Passage[]): string[] {
 
 /** Reads the steps, tips and nutrition from the `lines` that are neither title nor ingredient list. */
 export function readMethod(lines: TextLine[]): Method {
-  const paragraphs = assignSections(buildParagraphs(lines));
+  const paragraphs = assignSections(buildParagraphs(lines.filter(({ text }) => /[\p{L}.)]/u.test(text))));
   const sentences = paragraphs.filter(
     (paragraph) => !isFragment(paragraph) && !isFactLine(paragraph.text) && !CONTINUATION_NOTICE.test(paragraph.text),
   );

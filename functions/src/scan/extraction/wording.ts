@@ -6,6 +6,7 @@ import { removeListMarker } from '@domain/ingredients/parser/list-marker';
 import { listPurchases } from '@domain/ingredients/purchases';
 
 import { startsWithNumber } from '../../drafts/ingredient-lines';
+import { classifySectionLabel, type SectionKind } from '../../drafts/section-labels';
 
 const toAlternatives = (words: string) => `(?:${words.trim().split(/\s+/).join('|')})`;
 
@@ -31,6 +32,14 @@ const GERMAN_COMMAND = new RegExp(
 /** Any other word that is followed by its object: "Wilt the spinach". */
 const UNLISTED_COMMAND =
   /^(?!(?:in|on|at|for|to|as|if|of|by|all|and|but|with|from|when|while|once|after|over|since|during|like) )[a-z]+ (?:the|them|together|each) /;
+/** "Schäle Möhren und Lauch", and the passive of older books: "Die Rouladen werden geklopft". */
+const GERMAN_INSTRUCTION = new RegExp(
+  `^(?:gib|nimm|lass|(?:ver|be|zer)?${GERMAN_VERB_STEMS}e) |\\b(?:wird|werden) .*(?:ge|ver|be|zer)\\w{3,}(?:t|en)[,.]`,
+);
+/** A German sentence that ends in an infinitive is a command, unless it has one of the finite verbs. */
+const FINAL_INFINITIVE = /\p{Lu}\p{Ll}+ (?:\p{Ll}+ ){0,3}\p{Ll}{3,}(?:en|ern|eln)\.$/u;
+const FINITE_VERB =
+  /\b(?:ist|sind|war|waren|hat|haben|kann|konnen|muss|soll\w*|will|wurde\w*|lasst|sich|is|are|was|the|of)\b/;
 const NARRATIVE_WORDS =
   /\b(?:i|my|me|we|our|recipe|ich|mein\w*|mir|wir|uns|unser\w*|rezept|schmeckt|schmecken|passt|passen)\b|^\W*(?:this|these|it's|diese[mnrs]?)\b/;
 
@@ -58,20 +67,36 @@ export function isNarrative(text: string): boolean {
   return NARRATIVE_WORDS.test(foldText(text));
 }
 
+function isInstruction(sentence: string): boolean {
+  if (isNarrative(sentence)) return false;
+  const foldedSentence = foldText(sentence);
+  return (
+    hasCookingVerb(sentence) ||
+    UNLISTED_COMMAND.test(foldedSentence) ||
+    GERMAN_INSTRUCTION.test(foldedSentence) ||
+    (FINAL_INFINITIVE.test(sentence) && !FINITE_VERB.test(foldedSentence))
+  );
+}
+
 /** Returns the share, from 0 to 1, of the sentences of `text` that tell the cook what to do. */
 export function getInstructionShare(text: string): number {
   const sentences = splitSentences(text);
-  const isInstruction = (sentence: string) =>
-    !isNarrative(sentence) && (hasCookingVerb(sentence) || UNLISTED_COMMAND.test(foldText(sentence)));
   return sentences.filter(isInstruction).length / sentences.length;
+}
+
+/** Returns the section that `text` opens, by being its label or by starting with it: "Method: Heat the oil". */
+export function readLeadingLabel(text: string): SectionKind | null {
+  return classifySectionLabel(text.replace(/:.*/, ''));
+}
+
+export function startsWithDuration(text: string): boolean {
+  return DURATION_OR_TEMPERATURE.test(removeListMarker(text));
 }
 
 /** Returns whether `text` starts with a number that can be the quantity of an ingredient. */
 export function startsWithQuantity(text: string): boolean {
-  const item = removeListMarker(text);
-  return (
-    !STEP_NUMBER.test(text) && startsWithNumber(item) && !DURATION_OR_TEMPERATURE.test(item) && /\p{L}/u.test(item)
-  );
+  const hasOtherNumber = STEP_NUMBER.test(text) || startsWithDuration(text);
+  return startsWithNumber(removeListMarker(text)) && !hasOtherNumber && /\p{L}/u.test(text);
 }
 
 /** Returns whether `text`, read as an ingredient line, names something that has an aisle. */

@@ -1,48 +1,74 @@
-import { findMaxBy } from '@core/collections';
-import { parseAmount } from '@domain/ingredients/parse-amount';
+import { findMaxBy, sumBy } from '@core/collections';
+import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
+import { removeListMarker } from '@domain/ingredients/parser/list-marker';
+import { tokenizeText } from '@domain/ingredients/parser/tokens';
+import { VAGUE_QUANTITIES } from '@domain/ingredients/vocabulary/amount-words';
 
 import { createTextLine, isSameBlock, isSameRow, sortFromTop, splitIntoRuns, type TextLine } from './text-line';
 import { namesKnownFood, startsWithNumber } from '../../drafts/ingredient-lines';
 
 // Lengths are in line heights.
-const MAX_WORD_GAP = 1.1;
+const MIN_GUTTER_WIDTH = 0.7;
+const MAX_WORD_GAP = 1.3;
 const MAX_JUSTIFIED_GAP = 4;
 const MAX_MARKER_GAP = 3.5;
 const MAX_CELL_GAP = 12;
 const ALIGNMENT_TOLERANCE = 0.6;
-const ALIGNMENT_REACH = 7;
+const ALIGNMENT_REACH = 8;
 /** A position is the edge of a column when this many nearby lines start there. */
 const MIN_ALIGNED_LINE_COUNT = 2;
+/** A word after a wide gap counts less than the start of a line, because justified text aligns by chance. */
+const INNER_ALIGNMENT_WEIGHT = 0.7;
 
+const PLACEHOLDER_NAME = 'rice';
 const MARKER = /^(?:[•*–-]|\d{1,2}[.)]?)$/;
 
-function isAmountCell({ text }: TextLine): boolean {
-  return startsWithNumber(text) && parseAmount(text) !== null;
+/** Returns whether `text` is all that precedes a food's name in a table: "200 g", "1 große", "etwas". */
+function isAmountCell(text: string): boolean {
+  const cell = removeListMarker(text);
+  const statesQuantity = startsWithNumber(cell) || VAGUE_QUANTITIES.matchPhrase(tokenizeText(cell), 0) !== null;
+  return statesQuantity && parseIngredientLine(`${cell} ${PLACEHOLDER_NAME}`).name === PLACEHOLDER_NAME;
+}
+
+function splitAtWideGaps({ words, height }: TextLine, canSplitAt: (x: number) => boolean) {
+  return splitIntoRuns(
+    words,
+    ({ left }, previous) => left - previous.right > MIN_GUTTER_WIDTH * height && canSplitAt(left),
+  );
+}
+
+/** Returns the lines near `line`, up to the first above and below that has a word on the vertical at `x`. */
+function listLinesAlongGap(x: number, line: TextLine, lines: TextLine[]): TextLine[] {
+  const blockedRows = lines
+    .filter((other) => !isSameRow(other, line) && other.words.some(({ left, right }) => left < x && right > x))
+    .map(({ centerY }) => centerY);
+  const reach = ALIGNMENT_REACH * line.height;
+  const top = Math.max(line.centerY - reach, ...blockedRows.filter((y) => y < line.centerY));
+  const bottom = Math.min(line.centerY + reach, ...blockedRows.filter((y) => y > line.centerY));
+  return lines.filter((other) => !isSameRow(other, line) && other.centerY > top && other.centerY < bottom);
 }
 
 function isColumnEdge(x: number, line: TextLine, lines: TextLine[]): boolean {
-  const alignedLines = lines.filter(
-    (other) =>
-      !isSameRow(other, line) &&
-      Math.abs(other.centerY - line.centerY) < ALIGNMENT_REACH * line.height &&
-      Math.abs(other.left - x) < ALIGNMENT_TOLERANCE * line.height,
-  );
-  return alignedLines.length >= MIN_ALIGNED_LINE_COUNT;
+  const tolerance = ALIGNMENT_TOLERANCE * line.height;
+  const alignedCount = sumBy(listLinesAlongGap(x - tolerance, line, lines), (other) => {
+    const runIndex = splitAtWideGaps(other, () => true).findIndex(([word]) => Math.abs(word.left - x) < tolerance);
+    if (runIndex < 0) return 0;
+    return runIndex === 0 ? 1 : INNER_ALIGNMENT_WEIGHT;
+  });
+  return alignedCount >= MIN_ALIGNED_LINE_COUNT;
 }
 
 /** The detector joins two columns when the gutter between them is narrow. */
 function splitAtGutters(line: TextLine, lines: TextLine[]): TextLine[] {
-  return splitIntoRuns(
-    line.words,
-    (word, previous) => word.left - previous.right > MAX_WORD_GAP * line.height && isColumnEdge(word.left, line, lines),
-  ).map((words) => createTextLine({ ...line, words }, line.pageIndex));
+  const runs = splitAtWideGaps(line, (x) => isColumnEdge(x, line, lines));
+  return runs.map((words) => createTextLine({ ...line, words }, line.pageIndex));
 }
 
 /** A wide space of justified text has a line above or below that runs across it. A gutter has none. */
 function isJustifiedGap(start: TextLine, end: TextLine, lines: TextLine[]): boolean {
   const isBridge = (other: TextLine) =>
     (isSameBlock(other, end) || isSameBlock(end, other)) && other.left < start.right && other.right > end.left;
-  return !isColumnEdge(end.left, end, lines) && lines.some(isBridge);
+  return lines.some(isBridge);
 }
 
 /** A large step number spans two rows and belongs to the upper one. */
@@ -56,22 +82,23 @@ function findRightNeighbor(line: TextLine, lines: TextLine[]): TextLine | undefi
   return nearest && sortFromTop(candidates).find(({ left }) => left < nearest.left + nearest.height);
 }
 
+/** Some apps put the amount at the right edge: "Mehl      200 g". */
+function isTrailingAmount(start: TextLine, end: TextLine, lines: TextLine[]): boolean {
+  const isBareName = !startsWithNumber(start.text) && namesKnownFood(start.text);
+  return isBareName && isAmountCell(end.text) && !findRightNeighbor(end, lines);
+}
+
 function continuesLine(start: TextLine, end: TextLine, lines: TextLine[]): boolean {
   const gap = (end.left - start.right) / Math.min(start.height, end.height);
-  if (gap < MAX_WORD_GAP) return true;
-  if (MARKER.test(start.text) && gap < MAX_MARKER_GAP) return true;
-  if (isAmountCell({ ...start, text: start.text.replace(/^• /, '') })) {
-    return gap < MAX_CELL_GAP && !startsWithNumber(end.text);
-  }
-  // Some apps put the amount at the right edge: "Mehl      200 g".
-  if (isAmountCell(end) && !findRightNeighbor(end, lines) && !startsWithNumber(start.text)) {
-    if (namesKnownFood(start.text)) return true;
-  }
-  return gap < MAX_JUSTIFIED_GAP && isJustifiedGap(start, end, lines);
+  if (gap < MIN_GUTTER_WIDTH || (MARKER.test(start.text) && gap < MAX_MARKER_GAP)) return true;
+  if (isAmountCell(start.text) && !startsWithNumber(end.text)) return gap < MAX_CELL_GAP;
+  if (isTrailingAmount(start, end, lines)) return true;
+  if (isColumnEdge(end.left, end, lines)) return start.words.length === 1 && gap < MAX_WORD_GAP;
+  return gap < MAX_WORD_GAP || (gap < MAX_JUSTIFIED_GAP && isJustifiedGap(start, end, lines));
 }
 
 function joinLines(start: TextLine, end: TextLine): TextLine {
-  const longerLine = start.text.length > end.text.length ? start : end;
+  const longerLine = start.right - start.left > end.right - end.left ? start : end;
   return createTextLine({ ...longerLine, words: [...start.words, ...end.words] }, start.pageIndex);
 }
 

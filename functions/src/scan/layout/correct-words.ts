@@ -4,7 +4,7 @@ import type { RecognizedWord } from '../page-recognizer';
 const CORRECTIONS: [RegExp, string][] = [
   [/(?<=\d[oO]?)[oO](?=[oO]?(?:$|\P{L}|k?g\b|ml\b))/gu, '0'], // old-style figures: "35o°F"
   [/(?<![\p{L}\p{N}])[lI](?=\p{N}|\/\d|[.,]\d)/gu, '1'], // "l½", "I00"
-  [/(?<=\p{Ll})I(?=\p{Ll}|$)/gu, 'l'], // "WaInuss"
+  [/(?<=\p{Ll}|^Ö)I(?=\p{Ll}|\b)/gu, 'l'], // "WaInuss"
   [/^l(?=[fmnst])/, 'I'], // "lngwer"
   [/^f(?=[gnsvx]|[lr][lmst])/, 'fi'], // the ligature in "fnely" and "frst"
   [/(?<=\p{L})–(?=\p{L}|$)|(?<=\d)–(?=\p{L})/gu, '-'],

@@ -1,6 +1,4 @@
-import { findMaxBy } from '@core/collections';
-
-import { isSameBlock, sortFromTop, type TextLine } from './text-line';
+import { isSameBlock, overlapsHorizontally, sortFromTop, type TextLine } from './text-line';
 import { classifySectionLabel } from '../../drafts/section-labels';
 
 /** In perspective a gutter leans. These slopes, in x per y, are tried in this order. */
@@ -43,6 +41,17 @@ function traceGutter(sortedLines: TextLine[], seed: TextLine, slope: number): Co
   };
 }
 
+/** Returns whether a column runs on past an end of the gutter, beside the line that ends it. */
+function interruptsColumn({ above, left, right, below }: ColumnSplit): boolean {
+  const columnLines = [...left, ...right];
+  const listBeside = (lines: TextLine[], crossingLine?: TextLine) =>
+    lines.filter((line) => crossingLine && !overlapsHorizontally(line, crossingLine));
+  return (
+    listBeside(above, above.at(-1)).some((upper) => columnLines.some((line) => isSameBlock(upper, line))) ||
+    listBeside(below, below[0]).some((lower) => columnLines.some((line) => isSameBlock(line, lower)))
+  );
+}
+
 /** A short label above full-width text does not reach the gutter, but it is no part of the left column. */
 function moveTrailingLabel(split: ColumnSplit): ColumnSplit {
   const rightBottom = split.right.at(-1)?.centerY ?? 0;
@@ -58,7 +67,8 @@ export function sortInReadingOrder(lines: TextLine[]): TextLine[] {
     .filter((line) => hasLeftNeighbor(line, lines))
     .flatMap((seed) => GUTTER_SLOPES.map((slope) => traceGutter(sortedLines, seed, slope)))
     .filter(({ left }) => left.length > 0);
-  const bestSplit = findMaxBy(splits, ({ left, right }) => left.length * right.length);
+  splits.sort((first, second) => second.left.length * second.right.length - first.left.length * first.right.length);
+  const bestSplit = splits.find((split) => !interruptsColumn(split)) ?? splits[0];
   if (!bestSplit) return sortedLines;
 
   const { above, left, right, below } = moveTrailingLabel(bestSplit);

@@ -1,5 +1,7 @@
 import type { RecognizedLine, RecognizedWord } from '../page-recognizer';
 
+const GAP_PITCH_RATIO = 1.25;
+
 // Lengths are in line heights.
 const SAME_ROW_TOLERANCE = 0.6;
 /** Lines that are further apart than this belong to different blocks of text. */
@@ -50,6 +52,12 @@ export function getPitch(upper: TextLine | undefined, lower: TextLine | undefine
 
 export function isSameBlock(upper: TextLine | undefined, lower: TextLine | undefined): boolean {
   return getPitch(upper, lower) < Infinity;
+}
+
+/** Returns whether the line at `index` is further from the line above it than its neighbors are from theirs. */
+export function followsGap(lines: TextLine[], index: number): boolean {
+  const getPitchAbove = (lineIndex: number) => getPitch(lines[lineIndex - 1], lines[lineIndex]);
+  return getPitchAbove(index) > GAP_PITCH_RATIO * Math.min(getPitchAbove(index - 1), getPitchAbove(index + 1));
 }
 
 /** Returns whether `line`, which follows `previous` in reading order, is the first of another column or page. */

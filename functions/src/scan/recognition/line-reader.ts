@@ -8,6 +8,9 @@ import { extractStrip, getStripScale } from './line-strip';
 import type { TextRegion } from './text-region';
 import trainedWeights from './trained-weights.json';
 
+/** The model drops narrow letters ("buter", "fnely") when they get too few frames, so every line is widened. */
+export const LINE_STRETCH = 1.3;
+
 /** Reads the words of one line. Their positions are in the frame of `region`. */
 export type LineReader = (page: GrayImage, region: TextRegion) => Promise<RecognizedWord[]>;
 
@@ -16,8 +19,8 @@ export async function loadLineReader(): Promise<LineReader> {
   const runHead = await loadCharacterHead(deserializeWeights(trainedWeights));
 
   return async (page, region) => {
-    const { probabilities } = await runHead(await encodeFrames(extractStrip(page, region)));
-    const toRegionX = (stripX: number) => region.left + stripX * getStripScale(region);
+    const { probabilities } = await runHead(await encodeFrames(extractStrip(page, region, LINE_STRETCH)));
+    const toRegionX = (stripX: number) => region.left + (stripX * getStripScale(region)) / LINE_STRETCH;
     return decodeWords(probabilities).map((word) => ({
       ...word,
       left: toRegionX(word.left),

@@ -24,10 +24,10 @@ export function getStripScale(region: TextRegion): number {
 }
 
 /** Resamples `region` along its center line into an image that is `STRIP_HEIGHT` pixels high. */
-export function straightenRegion(page: GrayImage, region: TextRegion): GrayImage {
+export function straightenRegion(page: GrayImage, region: TextRegion, stretch = 1): GrayImage {
   const scale = getStripScale(region);
-  const width = Math.max(Math.round(getRegionLength(region) / scale), TILE_SIZE);
-  const centers = createRange(width).map((x) => getCenterPoint(region, region.left + x * scale));
+  const width = Math.max(Math.round((getRegionLength(region) * stretch) / scale), TILE_SIZE);
+  const centers = createRange(width).map((x) => getCenterPoint(region, region.left + (x * scale) / stretch));
   const rowStep = rotatePoint({ x: 0, y: scale }, region.angle);
 
   return createImage(width, STRIP_HEIGHT, (x, y) => {
@@ -74,8 +74,8 @@ function stretchContrast(strip: GrayImage): GrayImage {
   return createImage(strip.width, strip.height, (x, y) => WHITE - gain * (WHITE - getPixel(strip, x, y)));
 }
 
-/** Cuts `region` out of `page` as straight black text on white, `STRIP_HEIGHT` pixels high. */
-export function extractStrip(page: GrayImage, region: TextRegion): GrayImage {
-  const strip = straightenRegion(page, region);
+/** Cuts `region` out of `page` as straight black text on white, widened by the factor `stretch`. */
+export function extractStrip(page: GrayImage, region: TextRegion, stretch: number): GrayImage {
+  const strip = straightenRegion(page, region, stretch);
   return stretchContrast(removeShadows(hasLightText(strip) ? invertImage(strip) : strip));
 }

@@ -5,10 +5,11 @@ import { FailureError } from '@core/failure';
 import type { PageRecognizer, RecognizedLine } from '../page-recognizer';
 import { createRowLocator } from './flatten-page';
 import { toGrayImage, type GrayImage } from './gray-image';
+import { readWithLeadingNumber } from './leading-number';
 import { loadLineDetector } from './line-detector';
 import { loadLineReader, type LineReader } from './line-reader';
 import { orientPage } from './orient-page';
-import { padRegion, selectLineRegions } from './page-regions';
+import { measureGapBefore, padRegion, selectLineRegions } from './page-regions';
 import { refineRegion } from './refine-region';
 import { getCenterPoint, type TextRegion } from './text-region';
 
@@ -31,7 +32,10 @@ async function readRegions(page: GrayImage, regions: TextRegion[], readLine: Lin
   const locateRow = createRowLocator(regions, page.width / 2);
   const lines: RecognizedLine[] = [];
   for (const region of regions) {
-    const words = await readLine(page, padRegion(region, regions));
+    const paddedRegion = padRegion(region, regions);
+    const words =
+      (await readWithLeadingNumber(page, paddedRegion, measureGapBefore(paddedRegion, regions), readLine)) ??
+      (await readLine(page, paddedRegion));
     const toPageX = (x: number) => getCenterPoint(region, x).x;
     lines.push({
       words: words.map((word) => ({ ...word, left: toPageX(word.left), right: toPageX(word.right) })),
@@ -48,12 +52,8 @@ export async function loadOcrEngine(): Promise<PageRecognizer> {
   return {
     async recognizePage(image) {
       const page = await orientPage(await decodeImage(image), detectLines, readLine);
-      const regions = selectLineRegions(await detectLines(page, DETECTION_PIXEL_COUNT));
-      return readRegions(
-        page,
-        regions.map((region) => refineRegion(page, region)),
-        readLine,
-      );
+      const regions = (await detectLines(page, DETECTION_PIXEL_COUNT)).map((region) => refineRegion(page, region));
+      return readRegions(page, selectLineRegions(regions), readLine);
     },
   };
 }

@@ -69,7 +69,8 @@ export async function loadImageModel<Key extends string>(
   return async (image) => {
     const input = new Tensor(toColorPlanes(image), [1, CHANNEL_COUNT, image.height, image.width]);
     const outputs = await session.run({ x: input });
-    return Object.fromEntries(Object.entries<string>(tensorNames).map(([key, name]) => [key, outputs[name]?.data]));
+    const entries = Object.entries<string>(tensorNames).map(([key, name]) => [key, outputs[name]?.data]);
+    return Object.fromEntries(entries) as Record<Key, Float32Array>;
   };
 }
 
