@@ -6,7 +6,7 @@ import { unwrapResult } from '@core/result';
 import { MAX_SCAN_IMAGE_COUNT } from '@domain/capture/scan-calls';
 import { buildMediaPath, MAX_IMAGE_BYTES, type MediaKind } from '@domain/media/media-path';
 import { EMPTY_DRAFT } from '@domain/recipes/recipe-draft';
-import { putMedia } from '@functions/media/server-media';
+import { listMediaDocuments } from '@functions/media/server-media';
 import { enforceRateLimit } from '@functions/platform/rate-limit';
 import { SCAN_RATE_LIMIT } from '@functions/scan/scan-functions';
 
@@ -32,7 +32,10 @@ function createBlankImage(width = 64, height = 64) {
 
 async function uploadImage(bytes: Uint8Array, { householdId, owner } = household, kind: MediaKind = 'scan') {
   const path = buildMediaPath({ householdId, kind, id: randomUUID() });
-  await putMedia(firestore, path, bytes, { householdId, userId: owner.userId });
+  // Each document is written alone, because the emulator refuses a batch of more than 4 MiB.
+  for (const document of listMediaDocuments(path, bytes, { householdId, userId: owner.userId })) {
+    await firestore.doc(document.path).set(document.data);
+  }
   return path;
 }
 

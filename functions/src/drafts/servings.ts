@@ -8,6 +8,9 @@ const NUMBER_WORDS = [
 ];
 const DIGITS_BY_WORD = new Map(NUMBER_WORDS.flatMap((words, index) => words.map((word) => [word, `${index + 1}`])));
 
+/** Regular expression source for the folded number words that `parseServings` reads. */
+export const NUMBER_WORD_SOURCE = NUMBER_WORDS.flat().join('|');
+
 /** A whole number, or the lower bound of a range. */
 const COUNT = String.raw`(?<![\d/]|\d[.,]|^-)(\d{1,4})(?:[.,]0+)?(?![\d/]|[.,]\d| \d/| ?[¼-¾])(?: ?(?:[-–]|to|or|bis) ?\d{1,4})?`;
 const MEASURE = String.raw`(?:k?g|grams?|gramm|[mc]?l|lit(?:er|re)s?|oz|ounces?|lbs?|pounds?|cm|inch(?:es)?|er|x)\b`;

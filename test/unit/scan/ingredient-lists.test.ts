@@ -108,6 +108,34 @@ it('keeps an unknown food at the start of a list', () => {
   expect(scanIngredientTexts(lines.join('\n'))).toEqual(lines);
 });
 
+it('reads the lines that two screenshots share only once', () => {
+  const { ingredients } = scanGrids('3 bananas\n100 g sugar\n2 eggs', '100 g sugar\n2 eggs\n200 g flour');
+  expect(ingredients.map(({ text }) => text)).toEqual(['3 bananas', '100 g sugar', '2 eggs', '200 g flour']);
+});
+
+it('keeps an ingredient that groups on two pages both list', () => {
+  const { ingredients } = scanGrids('200 g Mehl\n2 Eier', 'Für den Belag\n2 Eier\n500 g Quark');
+  expect(ingredients.filter(({ text }) => text === '2 Eier')).toHaveLength(2);
+});
+
+it('reads a numbered list', () => {
+  expect(scanIngredientTexts('Ingredients\n1. 200 g flour\n2. 3 eggs')).toEqual(['200 g flour', '3 eggs']);
+});
+
+it('splits two foods that share a line', () => {
+  expect(scanIngredientTexts('200 g Mehl\nSalz | Pfeffer\n3 Eier')).toEqual([
+    '200 g Mehl',
+    'Salz',
+    'Pfeffer',
+    '3 Eier',
+  ]);
+});
+
+it('reads a group that follows the steps', () => {
+  const grid = '200 g flour\n3 eggs\n\nWhisk the eggs with the flour.\n\nTo serve\nMaple syrup';
+  expect(scanIngredientTexts(grid)).toEqual(['200 g flour', '3 eggs', 'Maple syrup']);
+});
+
 it('omits a list of tools', () => {
   expect(
     scanIngredientTexts(`

@@ -46,8 +46,15 @@ it.each([
   'Die Möhren werden geschält und gewürfelt.',
   'Die Filets tranchieren.',
   'Spatchcock the chicken.',
+  'Microwave on high for 90 seconds.',
+  'Bake for 1 hour.',
+  '30 Minuten backen.',
 ])('starts the method at "%s"', (step) => {
   expect(scanGrids(LIST + step).steps).toEqual([step]);
+});
+
+it('takes any wording under a method label', () => {
+  expect(scanGrids(`${LIST}Zubereitung\nZuerst mixen wir die Eier.`).steps).toEqual(['Zuerst mixen wir die Eier.']);
 });
 
 it('omits an introduction that contains an instruction', () => {

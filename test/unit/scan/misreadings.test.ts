@@ -21,6 +21,7 @@ it.each([
   ['250 9 Mehl', '250 g Mehl'],
   ['11/2 cups milk', '1 1/2 cups milk'],
   ['l lemon', '1 lemon'],
+  ['½ | Milch', '½ l Milch'],
   ['1 1 Milch', '1 l Milch'],
   ['1 Sehalotte~', '1 Schalotte'],
 ])('corrects "%s" to "%s" and marks it as doubtful', (line, text) => {

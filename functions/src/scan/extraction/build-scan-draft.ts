@@ -14,6 +14,7 @@ import { hasCookingVerb } from './wording';
 import { findLabelledFacts } from '../../drafts/labelled-facts';
 import { parseNutritionText } from '../../drafts/nutrition';
 import { arrangePage } from '../layout/arrange-page';
+import { joinPages } from '../layout/join-pages';
 import { joinWords, splitIntoRuns, unwrapLines, type TextLine } from '../layout/text-line';
 import type { RecognizedLine } from '../page-recognizer';
 
@@ -60,7 +61,7 @@ function addAisle(ingredient: DraftIngredient): DraftIngredient {
 
 /** Builds the draft of the one recipe on `pages`. Pages that hold no recipe give the empty draft. */
 export function buildScanDraft(pages: RecognizedLine[][]): RecipeDraft {
-  const pageLines = pages.flatMap(arrangePage);
+  const pageLines = joinPages(pages.map(arrangePage));
   const titleLines = findTitleLines(pageLines, new Set(findIngredientLists(pageLines).flat()));
   const lines = removeOtherRecipes(pageLines, titleLines).filter((line) => !titleLines.includes(line));
   const { ingredients: listedIngredients, steps, notes, nutritionText } = readBody(lines);

@@ -12,7 +12,7 @@ const MIN_WORD_CONFIDENCE = 0.5;
 const AMOUNT_CORRECTIONS: [RegExp, string][] = [
   [/^[lI](?= |[lI] )/, '1'],
   [/^[lI](?=\p{Lu}\p{Ll})|^I(?=[bfhjkpwyz])/u, '1 '], // "lZwiebel", "Iyellow"
-  [/^(\d) ?[I|] |^(\d) 1 (?=\p{L})/u, '$1$2 l '],
+  [/^(\p{N}) ?[I|] |^(\d) 1 (?=\p{L})/u, '$1$2 l '],
   [/^(\d{2,4}) 9 /, '$1 g '],
   [/^(\d?)%(?= )/, '$1½'],
   [/^([1-9])([1-3]\/[2-8]) /, '$1 $2 '], // "11/2"
@@ -47,7 +47,7 @@ function isUncertain({ text, confidence }: RecognizedWord): boolean {
 }
 
 function trimPunctuation(text: string): string {
-  return text.replace(/^[–-] ?|[,;]$|(?<=\p{L}{5})\.$/gu, '');
+  return text.replace(/^[–-] ?|[,;]$| [•|*]$|(?<=\p{L}{5})\.$/gu, '');
 }
 
 /** Returns the text of one list item, and whether the user should compare it with the page. */

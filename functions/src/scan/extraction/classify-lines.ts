@@ -3,6 +3,7 @@ import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 
 import { isFactLine, statesNutrition } from './facts';
 import {
+  endsMidPhrase,
   endsSentence,
   hasCookingVerb,
   namesFood,
@@ -47,16 +48,17 @@ function scoreLine({ text, words }: TextLine): number {
 
   const hasQuantity = startsWithQuantity(text);
   const isRunInList = /\S [•|] \S/.test(text) || splitCommaList(text).length > 2;
+  const isNumberedIngredient = namesKnownFood(text) && words.length < MAX_TYPICAL_WORD_COUNT && !text.includes(',');
   const evidence = [
     hasQuantity && WEIGHTS.leadingQuantity,
     hasQuantity && parseIngredientLine(text).unit !== null && WEIGHTS.unit,
     namesKnownFood(text) && WEIGHTS.knownFood,
     namesFood(text) && WEIGHTS.foodWord,
     isRunInList ? WEIGHTS.listSeparators : Math.max(words.length - MAX_TYPICAL_WORD_COUNT, 0) * WEIGHTS.excessWord,
-    STEP_NUMBER.test(text) && WEIGHTS.stepNumber,
+    STEP_NUMBER.test(text) && !isNumberedIngredient && WEIGHTS.stepNumber,
     endsSentence(text) && WEIGHTS.sentenceEnd,
     splitSentences(text).length > 1 && WEIGHTS.innerSentenceEnd,
-    hasCookingVerb(text.replace(/^\d{1,2} (?=\p{Lu})/u, '')) && WEIGHTS.cookingVerb,
+    hasCookingVerb(text) && WEIGHTS.cookingVerb,
     (text.match(FUNCTION_WORDS)?.length ?? 0) * WEIGHTS.functionWord,
     statesNutrition(text) && WEIGHTS.nutrition,
   ];
@@ -65,6 +67,7 @@ function scoreLine({ text, words }: TextLine): number {
 
 function getSwitchCost(lines: TextLine[], index: number): number {
   if (!isSameBlock(lines[index - 1], lines[index])) return SWITCH_COSTS.betweenBlocks;
+  if (endsMidPhrase(lines[index - 1]?.text ?? '')) return SWITCH_COSTS.withinText;
   if (followsGap(lines, index)) return SWITCH_COSTS.afterGap;
   const isSentenceStart =
     endsSentence(lines[index - 1]?.text ?? '') || /^(?:\d\W* )?\p{Lu}/u.test(lines[index]?.text ?? '');

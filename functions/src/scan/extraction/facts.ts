@@ -1,5 +1,7 @@
 import { foldText } from '@core/text';
 
+import { endsSentence, hasCookingVerb, STEP_NUMBER } from './wording';
+
 // These patterns match folded text.
 const FACT_LABEL =
   /\b(?:serves|servings?|portion(?:s|en)?|person(?:s|en)?|people|time|\w*zeit|dauer|min(?:s|utes?|uten)?|hours?|hrs?|std|stunden?|\d+[mh])\b/g;
@@ -11,6 +13,7 @@ const NUTRITION_STATEMENT =
 
 /** Returns whether `text` states only servings or times: "Serves 4", "4 Portionen | Garzeit: 30 Min.". */
 export function isFactLine(text: string): boolean {
+  if (STEP_NUMBER.test(text) || (endsSentence(text) && hasCookingVerb(text))) return false;
   const foldedText = foldText(text);
   if (YIELD_STATEMENT.test(foldedText)) return true;
   const unlabelledText = foldedText.replace(FACT_LABEL, '');

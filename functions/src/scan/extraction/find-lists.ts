@@ -47,7 +47,16 @@ function trimRun(run: TextLine[]): TextLine[] {
       listLines.push(...block.slice(block.findIndex(canStartList)));
     }
   }
-  return listLines;
+  // A heading without items belongs to the steps that follow it.
+  return listLines.slice(0, listLines.findLastIndex(({ text }) => !/^\p{Lu}/u.test(text) || !readHeading(text)) + 1);
+}
+
+/** Bare food names are a menu or the titles of other recipes, unless they have a heading such as "To serve". */
+function isAnchoredList(lines: TextLine[]): boolean {
+  const hasHeading = readHeading(lines[0]?.text ?? '') !== null;
+  return (
+    isCertainList(lines) || lines.some(({ text }) => namesKnownFood(text) && (hasHeading || isMeasuredIngredient(text)))
+  );
 }
 
 /** Returns the ingredient lists among `lines`, each as its consecutive lines. */
@@ -57,10 +66,6 @@ export function findIngredientLists(lines: TextLine[]): TextLine[][] {
     .filter(([firstLine]) => listLines.has(firstLine))
     .map((run) => trimRun(run.filter(({ text }) => !isFactLine(text))));
 
-  const measuredLists = candidates.filter(
-    (list) => isCertainList(list) || list.some((line) => isMeasuredIngredient(line.text) && namesKnownFood(line.text)),
-  );
-  // Beside a list with amounts, bare food names are a menu or the titles of other recipes.
-  if (measuredLists.length > 0) return measuredLists;
+  if (candidates.some(isAnchoredList)) return candidates.filter(isAnchoredList);
   return candidates.filter((list) => countFoodLines(list) >= MIN_FOOD_LINE_COUNT);
 }

@@ -4,15 +4,13 @@ import { readHeading } from '@domain/ingredients/headings';
 import { isFactLine } from './facts';
 import { namesFood, STEP_NUMBER } from './wording';
 import { classifySectionLabel } from '../../drafts/section-labels';
-import { getPitch, joinWords, sortFromTop, unwrapLines, type TextLine } from '../layout/text-line';
+import { getPitch, hasSameSize, joinWords, sortFromTop, unwrapLines, type TextLine } from '../layout/text-line';
 import { getMean, getMedian } from '../statistics';
 
 const MAX_WORD_COUNT = 12;
 const MAX_LINE_COUNT = 4;
 /** Text this many times as high as the body text is display type. */
 const DISPLAY_SIZE_RATIO = 1.25;
-/** Lines whose heights have at least this ratio are set in the same size. */
-const SAME_SIZE_RATIO = 0.8;
 /** In line heights. */
 const MAX_TITLE_PITCH = 1.9;
 
@@ -29,10 +27,6 @@ function canBeTitle({ text, words }: TextLine): boolean {
 
 function getBodyHeight(lines: TextLine[]): number {
   return getMedian(lines.flatMap(({ words, height }) => words.map(() => height)));
-}
-
-function hasSameSize(first: TextLine, second: TextLine): boolean {
-  return Math.min(first.height, second.height) >= SAME_SIZE_RATIO * Math.max(first.height, second.height);
 }
 
 function scoreTitle(line: TextLine, lines: TextLine[], bodyHeight: number): number {

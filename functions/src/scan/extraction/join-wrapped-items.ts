@@ -6,7 +6,7 @@ import { tokenizeText } from '@domain/ingredients/parser/tokens';
 import { readDescriptors } from '@domain/ingredients/steps/descriptors';
 import { VAGUE_QUANTITIES } from '@domain/ingredients/vocabulary/amount-words';
 
-import { namesFood, startsWithQuantity } from './wording';
+import { endsMidPhrase, namesFood, startsMidPhrase, startsWithQuantity } from './wording';
 import { classifySectionLabel } from '../../drafts/section-labels';
 import {
   fitsOnPreviousLine,
@@ -25,11 +25,6 @@ const ALIGNMENT_TOLERANCE = 0.5;
 /** A line that follows at less than this share of the pitch between items is a wrapped line. */
 const WRAPPED_PITCH_RATIO = 0.84;
 const MIN_BULLETED_SHARE = 0.8;
-
-const LINKING_WORD =
-  'and|or|of|for|to|with|into|in|plus|about|from|such|as|und|oder|mit|zum|zur|für|aus|von|vom|ohne|nach|à|&';
-const OPEN_ENDING = new RegExp(`(?:\\p{L}-|(?:^| )(?:${LINKING_WORD}|a|the|their|its|der|dem|einer|ca\\.|je|x))$`, 'u');
-const DEPENDENT_START = new RegExp(`^(?:\\(|(?:${LINKING_WORD}) (?!\\p{N}))`, 'u');
 
 function hasBullet({ text }: TextLine): boolean {
   return /^[•*–-] ?\S/.test(text);
@@ -56,7 +51,8 @@ function dividesName(previous: TextLine, line: TextLine): boolean {
   const kind = readDescriptors(tokenizeText(lastWord), 0)[0]?.kind;
   if (kind === 'adverb' || (kind === 'property' && !previous.text.includes(','))) return true;
   const firstWord = line.words[0]?.text.replace(/,$/, '') ?? '';
-  return kind === undefined && identifyFood(`${lastWord} ${firstWord}`).isKnown;
+  const food = identifyFood(`${lastWord} ${firstWord}`);
+  return kind === undefined && food.isKnown && food.key !== identifyFood(lastWord).key;
 }
 
 function continuesByWording(itemText: string, previous: TextLine, line: TextLine): boolean {
@@ -91,7 +87,7 @@ export function joinWrappedItems(lines: TextLine[]): ItemLines[] {
   function continuesItem(line: TextLine, previous: TextLine, item: ItemLines): boolean {
     const itemText = removeListMarker(item.map(({ text }) => text).join(' '));
     if (hasBullet(line) || isHeading(line.text)) return false;
-    if (OPEN_ENDING.test(itemText)) return true;
+    if (endsMidPhrase(itemText)) return true;
     if (hasOpenBracket(itemText) && (!startsWithQuantity(line.text) || /^[^(]*\)/.test(line.text))) return true;
     if (isHeading(itemText)) return false;
 
@@ -101,7 +97,7 @@ export function joinWrappedItems(lines: TextLine[]): ItemLines[] {
     const isIndented = isSameBlock(previous, line) && hasHangingIndent(item[0], line, column);
     const isTight = getPitch(previous, line) < WRAPPED_PITCH_RATIO * itemPitch;
     if (startsWithAmount(line.text)) return itemText.endsWith(',') && (isIndented || isTight || isBulleted);
-    if (DEPENDENT_START.test(line.text) || parseAmount(itemText)?.quantity) return true;
+    if (startsMidPhrase(line.text) || parseAmount(itemText)?.quantity) return true;
     if (fitsOnPreviousLine(previous, line, Math.max(...column.map(({ right }) => right)))) {
       return (isIndented || isTight) && continuesByWording(itemText, previous, line);
     }

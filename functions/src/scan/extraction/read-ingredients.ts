@@ -4,6 +4,7 @@ import type { DraftIngredient } from '@domain/recipes/recipe-draft';
 
 import { checkIngredient } from './check-ingredient';
 import { joinWrappedItems } from './join-wrapped-items';
+import { namesFood } from './wording';
 import { splitCommaList } from '../../drafts/ingredient-lines';
 import { classifySectionLabel } from '../../drafts/section-labels';
 import { joinWords, splitIntoRuns, unwrapLines, type TextLine } from '../layout/text-line';
@@ -43,6 +44,12 @@ function splitAtCommas(words: Item): Item[] {
   return splitCommaList(joinWords(words)).map((text) => remainingWords.splice(0, text.split(' ').length));
 }
 
+/** Splits "Salz | Pfeffer". A stray stroke inside one item leaves it whole. */
+function splitPairedFoods(item: Item): Item[] {
+  const parts = splitAtSymbols(item);
+  return parts.every((part) => namesFood(joinWords(part))) ? parts : [item];
+}
+
 function splitRunInList(lines: TextLine[], splitParagraph: (words: Item) => Item[]): Item[] {
   const startsParagraph = (line: TextLine, previous: TextLine) =>
     isLabel(line.text.replace(/:.*/, '')) || (isLabel(previous.text) && !/: ./.test(previous.text));
@@ -52,14 +59,14 @@ function splitRunInList(lines: TextLine[], splitParagraph: (words: Item) => Item
 function splitIntoItems(lines: TextLine[]): Item[] {
   if (isRunInList(lines, INNER_SYMBOL_SEPARATOR)) return splitRunInList(lines, splitAtSymbols);
   if (isRunInList(lines, INNER_COMMA_SEPARATOR)) return splitRunInList(lines, splitAtCommas);
-  return joinWrappedItems(lines).map(unwrapLines).flatMap(splitOffLabel);
+  return joinWrappedItems(lines).map(unwrapLines).flatMap(splitOffLabel).flatMap(splitPairedFoods);
 }
 
 /** Reads the ingredients of `lists` with their group headings. */
 export function readIngredients(lists: TextLine[][]): DraftIngredient[] {
   const items = lists
     .flatMap(splitIntoItems)
-    .map((words) => checkIngredient(words.filter(({ text }) => !SEPARATOR_WORD.test(text))))
+    .map((words) => checkIngredient(words.filter(({ text }, index) => index > 0 || !SEPARATOR_WORD.test(text))))
     .filter(
       ({ text }) => /\p{L}{2}/u.test(text) && (classifySectionLabel(text) === null || /(?:für|for) \D/i.test(text)),
     );

@@ -54,6 +54,10 @@ function assignSections(paragraphs: Paragraph[]): LabelledParagraph[] {
   });
 }
 
+function isQuotation(text: string): boolean {
+  return text.startsWith('"');
+}
+
 function findFirstStepIndex(passages: Passage[]): number {
   const numberOneIndex = passages.findIndex(({ stepNumber }) => stepNumber === 1);
   if (numberOneIndex >= 0) return numberOneIndex;
@@ -64,20 +68,22 @@ function findFirstStepIndex(passages: Passage[]): number {
 }
 
 /** Drops the introduction before the steps, and the quotations and stories among them. */
-function selectSteps(passages: Passage[]): string[] {
+function selectMethod(passages: Passage[]): Passage[] {
   const firstIndex = findFirstStepIndex(passages);
   if (firstIndex < 0) return [];
 
-  const isPlainStatement = (text: string) => endsSentence(text) && !isNarrative(text) && !text.startsWith('"');
-  const method = passages
+  const isPlainStatement = (text: string) => endsSentence(text) && !isNarrative(text) && !isQuotation(text);
+  return passages
     .slice(firstIndex)
     .filter(({ text, stepNumber }) => stepNumber !== null || getInstructionShare(text) > 0 || isPlainStatement(text));
+}
 
+/** Returns one text per step. Text between two consecutive numbers belongs to the first of them. */
+function joinSteps(method: Passage[]): string[] {
   const steps: Passage[] = [];
   method.forEach((passage, index) => {
     const step = steps.at(-1);
     const nextNumber = method.slice(index).find(({ stepNumber }) => stepNumber !== null)?.stepNumber;
-    // Text between two consecutive numbers belongs to the first of them.
     if (passage.stepNumber === null && step?.stepNumber && nextNumber === step.stepNumber + 1) {
       step.text += ` ${passage.text}`;
     } else steps.push({ ...passage });
@@ -94,9 +100,12 @@ export function readMethod(lines: TextLine[]): Method {
   const listTexts = (candidates: LabelledParagraph[], section: SectionKind | null) =>
     candidates.filter((paragraph) => paragraph.section === section).map(({ text }) => text);
 
-  const labelledSteps = selectSteps(splitAtStepNumbers(listTexts(sentences, 'steps')));
+  const labelledMethod = splitAtStepNumbers(listTexts(sentences, 'steps')).filter(({ text }) => !isQuotation(text));
+  const unlabelledMethod = selectMethod(splitAtStepNumbers(listTexts(sentences, null)));
+  // What precedes the label of the method is an introduction, unless it is numbered.
+  const isIntroduction = labelledMethod.length > 0 && !unlabelledMethod[0]?.stepNumber;
   return {
-    steps: labelledSteps.length > 0 ? labelledSteps : selectSteps(splitAtStepNumbers(listTexts(sentences, null))),
+    steps: joinSteps(isIntroduction ? labelledMethod : [...unlabelledMethod, ...labelledMethod]),
     notes: listTexts(sentences, 'other'),
     nutritionText: listTexts(paragraphs, 'nutrition').join(' '),
   };

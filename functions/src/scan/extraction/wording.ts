@@ -38,8 +38,10 @@ const GERMAN_INSTRUCTION = new RegExp(
 );
 /** A German sentence that ends in an infinitive is a command, unless it has one of the finite verbs. */
 const FINAL_INFINITIVE = /\p{Lu}\p{Ll}+ (?:\p{Ll}+ ){0,3}\p{Ll}{3,}(?:en|ern|eln)\.$/u;
+/** The same holds for an English sentence that says how long. */
+const STATED_DURATION = /\buntil\b|\bfor \d.{0,10} (?:sec|min|hour)/;
 const FINITE_VERB =
-  /\b(?:ist|sind|war|waren|hat|haben|kann|konnen|muss|soll\w*|will|wurde\w*|lasst|sich|is|are|was|the|of)\b/;
+  /\b(?:ist|sind|war|waren|hat|haben|kann|konnen|muss|soll\w*|will|wurde\w*|lasst|sich|is|are|was|can|keeps|the|of)\b/;
 const NARRATIVE_WORDS =
   /\b(?:i|my|me|we|our|recipe|ich|mein\w*|mir|wir|uns|unser\w*|rezept|schmeckt|schmecken|passt|passen)\b|^\W*(?:this|these|it's|diese[mnrs]?)\b/;
 
@@ -48,10 +50,23 @@ const SENTENCE_BOUNDARY = /(?<=(?:\p{Ll}{3}|\d|\)|Min|°[CF])[.!?]) (?=\p{Lu}\p{
 const DURATION_OR_TEMPERATURE =
   /^[\p{N} –-]+(?:(?:to|bis) \d+ )?(?:min|sec|sek|hour|hrs?\b|stunde|std|°|grad|degree)/iu;
 
+const LINKING_WORD =
+  'and|or|of|for|to|with|into|in|plus|about|from|such|as|und|oder|mit|zum|zur|für|aus|von|vom|ohne|nach|à|&';
+const OPEN_ENDING = new RegExp(`(?:\\p{L}-|(?:^| )(?:${LINKING_WORD}|a|the|their|its|der|dem|einer|ca\\.|je|x))$`, 'u');
+const DEPENDENT_START = new RegExp(`^(?:\\(|(?:${LINKING_WORD}) (?!\\p{N}))`, 'u');
+
 export const STEP_NUMBER = /^(?:\d{1,2}[.)](?: |$)|(?:step|schritt) ?\d{1,2}\b[.:]? ?)/i;
 
 export function endsSentence(text: string): boolean {
   return SENTENCE_END.test(text);
+}
+
+export function endsMidPhrase(text: string): boolean {
+  return OPEN_ENDING.test(text);
+}
+
+export function startsMidPhrase(text: string): boolean {
+  return DEPENDENT_START.test(text);
 }
 
 export function splitSentences(text: string): string[] {
@@ -59,7 +74,8 @@ export function splitSentences(text: string): string[] {
 }
 
 export function hasCookingVerb(text: string): boolean {
-  const foldedText = foldText(text);
+  // A step number may precede the verb: "2 Add".
+  const foldedText = foldText(text.replace(/^\d{1,2}[.)]? (?=\p{Lu})/u, ''));
   return ENGLISH_COMMAND.test(foldedText) || GERMAN_COMMAND.test(foldedText);
 }
 
@@ -74,7 +90,7 @@ function isInstruction(sentence: string): boolean {
     hasCookingVerb(sentence) ||
     UNLISTED_COMMAND.test(foldedSentence) ||
     GERMAN_INSTRUCTION.test(foldedSentence) ||
-    (FINAL_INFINITIVE.test(sentence) && !FINITE_VERB.test(foldedSentence))
+    ((FINAL_INFINITIVE.test(sentence) || STATED_DURATION.test(sentence)) && !FINITE_VERB.test(foldedSentence))
   );
 }
 

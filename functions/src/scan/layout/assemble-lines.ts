@@ -4,7 +4,15 @@ import { removeListMarker } from '@domain/ingredients/parser/list-marker';
 import { tokenizeText } from '@domain/ingredients/parser/tokens';
 import { VAGUE_QUANTITIES } from '@domain/ingredients/vocabulary/amount-words';
 
-import { createTextLine, isSameBlock, isSameRow, sortFromTop, splitIntoRuns, type TextLine } from './text-line';
+import {
+  createTextLine,
+  hasSameSize,
+  isSameBlock,
+  isSameRow,
+  sortFromTop,
+  splitIntoRuns,
+  type TextLine,
+} from './text-line';
 import { namesKnownFood, startsWithNumber } from '../../drafts/ingredient-lines';
 
 // Lengths are in line heights.
@@ -60,7 +68,8 @@ function isColumnEdge(x: number, line: TextLine, lines: TextLine[]): boolean {
 
 /** The detector joins two columns when the gutter between them is narrow. */
 function splitAtGutters(line: TextLine, lines: TextLine[]): TextLine[] {
-  const runs = splitAtWideGaps(line, (x) => isColumnEdge(x, line, lines));
+  const peers = lines.filter((other) => hasSameSize(other, line));
+  const runs = splitAtWideGaps(line, (x) => isColumnEdge(x, line, peers));
   return runs.map((words) => createTextLine({ ...line, words }, line.pageIndex));
 }
 

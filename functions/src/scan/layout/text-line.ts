@@ -1,6 +1,8 @@
 import type { RecognizedLine, RecognizedWord } from '../page-recognizer';
 
 const GAP_PITCH_RATIO = 1.25;
+/** Lines whose heights have at least this ratio are set in the same size. */
+const SAME_SIZE_RATIO = 0.8;
 
 // Lengths are in line heights.
 const SAME_ROW_TOLERANCE = 0.6;
@@ -35,6 +37,10 @@ export function sortFromTop(lines: TextLine[]): TextLine[] {
 
 export function isSameRow(first: TextLine, second: TextLine): boolean {
   return Math.abs(first.centerY - second.centerY) < SAME_ROW_TOLERANCE * Math.min(first.height, second.height);
+}
+
+export function hasSameSize(first: TextLine, second: TextLine): boolean {
+  return Math.min(first.height, second.height) >= SAME_SIZE_RATIO * Math.max(first.height, second.height);
 }
 
 export function overlapsHorizontally(first: TextLine, second: TextLine): boolean {
