@@ -8,10 +8,10 @@ import {
   toGrayImage,
   WHITE,
   type GrayImage,
-} from '@functions/scan/recognition/gray-image';
-import { extractStrip } from '@functions/scan/recognition/line-strip';
-import { refineRegion } from '@functions/scan/recognition/refine-region';
-import type { TextRegion } from '@functions/scan/recognition/text-region';
+} from '@functions/scan/imaging/gray-image';
+import { extractStrip } from '@functions/scan/imaging/line-strip';
+import { refineRegion } from '@functions/scan/imaging/refine-region';
+import type { TextRegion } from '@functions/scan/imaging/text-region';
 
 import type { Random } from './random';
 

@@ -1,10 +1,10 @@
+import { createRowLocator } from '@functions/scan/imaging/flatten-page';
+import { createImage, getPixel } from '@functions/scan/imaging/gray-image';
+import { extractStrip, STRIP_HEIGHT } from '@functions/scan/imaging/line-strip';
+import { selectLineRegions } from '@functions/scan/imaging/page-regions';
+import { fitTextRegion, getCenterPoint, type TextRegion } from '@functions/scan/imaging/text-region';
 import { ALPHABET } from '@functions/scan/recognition/alphabet';
 import { decodeWords } from '@functions/scan/recognition/decode-words';
-import { createRowLocator } from '@functions/scan/recognition/flatten-page';
-import { createImage, getPixel } from '@functions/scan/recognition/gray-image';
-import { extractStrip, STRIP_HEIGHT } from '@functions/scan/recognition/line-strip';
-import { selectLineRegions } from '@functions/scan/recognition/page-regions';
-import { fitTextRegion, getCenterPoint, type TextRegion } from '@functions/scan/recognition/text-region';
 import { createRange } from '@functions/scan/statistics';
 
 import { computeCtcGradients } from '../../../dev/fraction-model/ctc';

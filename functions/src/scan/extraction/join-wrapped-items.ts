@@ -52,7 +52,7 @@ function dividesName(previous: TextLine, line: TextLine): boolean {
   if (kind === 'adverb' || (kind === 'property' && !previous.text.includes(','))) return true;
   const firstWord = line.words[0]?.text.replace(/,$/, '') ?? '';
   const food = identifyFood(`${lastWord} ${firstWord}`);
-  return kind === undefined && food.isKnown && food.key !== identifyFood(lastWord).key;
+  return kind === undefined && food.isKnown && (food.key !== identifyFood(lastWord).key || namesFood(firstWord));
 }
 
 function continuesByWording(itemText: string, previous: TextLine, line: TextLine): boolean {

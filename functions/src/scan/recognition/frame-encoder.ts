@@ -4,8 +4,8 @@ import { groupBy, sumBy } from '@core/collections';
 
 import { createRange } from '../statistics';
 import { ALPHABET } from './alphabet';
-import type { GrayImage } from './gray-image';
 import { loadImageModel } from './onnx-model';
+import type { GrayImage } from '../imaging/gray-image';
 
 /** The recognition model yields one frame for this many pixels of a strip's width. */
 export const FRAME_WIDTH = 8;

@@ -1,10 +1,10 @@
 /** The detector often misses a lone digit before a line, and that digit is usually a quantity. */
+import { getPixel, type GrayImage } from '../imaging/gray-image';
 import type { RecognizedWord } from '../page-recognizer';
 import { createRange, getQuantile } from '../statistics';
-import { getPixel, type GrayImage } from './gray-image';
 import type { LineReader } from './line-reader';
-import { getStripScale, straightenRegion } from './line-strip';
-import type { TextRegion } from './text-region';
+import { getStripScale, straightenRegion } from '../imaging/line-strip';
+import type { TextRegion } from '../imaging/text-region';
 
 // Lengths are in line heights.
 const MAX_SEARCH_DISTANCE = 3.5;

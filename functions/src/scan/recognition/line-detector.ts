@@ -1,6 +1,6 @@
-import { createImage, createPipeline, getPixel, toGrayImage, type GrayImage } from './gray-image';
 import { loadImageModel } from './onnx-model';
-import { fitTextRegion, type Point, type TextRegion } from './text-region';
+import { createImage, createPipeline, getPixel, toGrayImage, type GrayImage } from '../imaging/gray-image';
+import { fitTextRegion, type Point, type TextRegion } from '../imaging/text-region';
 
 /** The model needs a width and a height that are multiples of this. */
 const INPUT_SIZE_STEP = 32;

@@ -2,11 +2,11 @@ import type { RecognizedWord } from '../page-recognizer';
 import { loadCharacterHead } from './character-head';
 import { decodeWords } from './decode-words';
 import { loadFrameEncoder } from './frame-encoder';
-import type { GrayImage } from './gray-image';
 import { deserializeWeights } from './head-weights';
-import { extractStrip, getStripScale } from './line-strip';
-import type { TextRegion } from './text-region';
 import trainedWeights from './trained-weights.json';
+import type { GrayImage } from '../imaging/gray-image';
+import { extractStrip, getStripScale } from '../imaging/line-strip';
+import type { TextRegion } from '../imaging/text-region';
 
 /** The model drops narrow letters ("buter", "fnely") when they get too few frames, so every line is widened. */
 export const LINE_STRETCH = 1.3;

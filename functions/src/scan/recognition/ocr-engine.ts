@@ -2,16 +2,16 @@ import sharp from 'sharp';
 
 import { FailureError } from '@core/failure';
 
-import type { PageRecognizer, RecognizedLine } from '../page-recognizer';
-import { createRowLocator } from './flatten-page';
-import { toGrayImage, type GrayImage } from './gray-image';
 import { readWithLeadingNumber } from './leading-number';
 import { loadLineDetector } from './line-detector';
 import { loadLineReader, type LineReader } from './line-reader';
 import { orientPage } from './orient-page';
-import { measureGapBefore, padRegion, selectLineRegions } from './page-regions';
-import { refineRegion } from './refine-region';
-import { getCenterPoint, type TextRegion } from './text-region';
+import { createRowLocator } from '../imaging/flatten-page';
+import { toGrayImage, type GrayImage } from '../imaging/gray-image';
+import { measureGapBefore, padRegion, selectLineRegions } from '../imaging/page-regions';
+import { refineRegion } from '../imaging/refine-region';
+import { getCenterPoint, type TextRegion } from '../imaging/text-region';
+import type { PageRecognizer, RecognizedLine } from '../page-recognizer';
 
 const MAX_WORKING_EDGE_PX = 2400;
 const DETECTION_PIXEL_COUNT = 2_000_000;

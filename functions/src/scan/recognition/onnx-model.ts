@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import protobuf from 'protobufjs';
 
+import { WHITE, type GrayImage } from '../imaging/gray-image';
 import { createRange } from '../statistics';
-import { WHITE, type GrayImage } from './gray-image';
 
 /** Matches the `cpu` option of extractScan. */
 const THREAD_COUNT = 2;

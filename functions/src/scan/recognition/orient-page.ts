@@ -1,10 +1,10 @@
 import { findMaxBy, sumBy } from '@core/collections';
 
-import { createPipeline, toGrayImage, type GrayImage } from './gray-image';
 import type { LineDetector } from './line-detector';
 import type { LineReader } from './line-reader';
-import { refineRegion } from './refine-region';
-import { getRegionLength, type TextRegion } from './text-region';
+import { createPipeline, toGrayImage, type GrayImage } from '../imaging/gray-image';
+import { refineRegion } from '../imaging/refine-region';
+import { getRegionLength, type TextRegion } from '../imaging/text-region';
 
 /** The direction of the lines is found on a reduced image with this many pixels. */
 const PREVIEW_PIXEL_COUNT = 450_000;
