@@ -55,9 +55,10 @@ export interface Entry {
 let foods: Food[] | undefined;
 let foodsByKey: Map<string, Food> | undefined;
 let entriesByTerm: Map<string, Entry> | undefined;
+let joinedTerms: string | undefined;
 
 function parseRow(row: string, aisle: Aisle): Food {
-  const [key = '', de = '', en = ''] = row.split(' | ');
+  const { 0: key = '', 1: de = '', 2: en = '' } = row.split(' | ');
   return { key: key.replace('*', ''), aisle, isEveryday: key.endsWith('*'), columns: { de, en } };
 }
 
@@ -72,7 +73,7 @@ function listTermsPerFood(locale: Locale): string[][] {
   const columns = listFoods().map((food) => food.columns[locale]);
   const names = columns
     .join(';')
-    .replaceAll(', ', '/')
+    .replace(/, /g, '/')
     .replace(/[ ,'&%-]/g, '');
   return toTerm(foldSpelling(names).replace(BRACKETED_PLURAL, '/$1$2'))
     .split(';')
@@ -120,4 +121,11 @@ export function findFoodByKey(key: string): Food | undefined {
 export function findEntryByTerm(term: string): Entry | undefined {
   entriesByTerm ??= buildTermIndex();
   return entriesByTerm.get(term);
+}
+
+/** Returns whether `term` occurs inside the term of any name. */
+export function isPartOfAnyTerm(term: string): boolean {
+  entriesByTerm ??= buildTermIndex();
+  joinedTerms ??= [...entriesByTerm.keys()].join();
+  return joinedTerms.includes(term);
 }

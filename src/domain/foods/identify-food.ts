@@ -1,6 +1,9 @@
 import type { Aisle } from '@domain/ingredients/aisle';
 
+import { findEntry } from './find-entry';
 import { matchFood } from './match-food';
+import { splitPhrases } from './modifiers';
+import { isNeutralWord } from './vocabulary/neutral-words';
 
 export { resolveFoodName } from './resolve-food-name';
 
@@ -18,4 +21,10 @@ export interface FoodIdentity {
 export function identifyFood(name: string): FoodIdentity {
   const { key, aisle, food } = matchFood(name);
   return { key, aisle, isKnown: food !== undefined };
+}
+
+/** Returns whether the label of the known food `name` leaves out one of its words, as "Eier" does for "Bio-Eier". */
+export function hasWordsBeyondLabel(name: string): boolean {
+  const words = splitPhrases(name);
+  return identifyFood(name).isKnown && words.some(isNeutralWord) && !findEntry(words);
 }

@@ -8,6 +8,7 @@ import { memoize } from './memoize';
 import { isModifier, splitPhrases } from './modifiers';
 import { inflectAdjective, splitWords, stripPlural, toTerm } from './normalize-name';
 import { findFoodInForm, findForm, getAisleOfForm, getStatedForm, type Form } from './vocabulary/forms';
+import { findPreservingWord } from './vocabulary/head-words';
 import { isNeutralInAisle } from './vocabulary/neutral-words';
 
 /** No dictionary key starts with this character. */
@@ -41,7 +42,8 @@ function listReductions(words: string[]): string[][] {
   for (let start = 0; start <= isMainWord.indexOf(true); start++) {
     for (let end = words.length; end > isMainWord.lastIndexOf(true); end--) reductions.push(words.slice(start, end));
   }
-  return [...reductions.sort((first, second) => second.length - first.length), mainWords];
+  reductions.sort((first, second) => second.length - first.length);
+  return [...reductions.filter(({ length }) => length > mainWords.length), mainWords];
 }
 
 /** Finds the food that `words` name apart from their form and their neutral words. */
@@ -73,7 +75,9 @@ function matchUnknownFood(name: string, words: string[], form: Form | undefined)
   const stem = stripPlural(toTerm(...mainWords.map((word) => inflectAdjective(word, ''))));
   const head = findHead(splitWords(name.replace(OIL_SUFFIX, ' oil')).slice(0, MAX_WORD_COUNT));
   const key = buildUnknownKey(stem || foldText(name), form === 'fresh' ? undefined : form);
-  return { key, aisle: guessAisle(head, form), headEntry: head?.entry };
+  const aisle = guessAisle(head, form);
+  const isPreserved = aisle === 'produce' && words.some(findPreservingWord);
+  return { key, aisle: isPreserved ? 'dry_goods' : aisle, headEntry: head?.entry };
 }
 
 function buildUnknownKey(stem: string, form: Form | undefined): string {
@@ -91,10 +95,10 @@ export const matchFood = memoize((name): FoodMatch => {
   const words = splitPhrases(name);
   const statedForm = getStatedForm(words);
   const match = matchKnownFood(words) ?? matchUnknownFood(name, words, statedForm);
-  return { ...match, statedForm };
+  return { statedForm, ...match };
 });
 
-/** Returns the same as `matchFood(name).food`, without the cost of guessing the aisle of an unknown name. */
-export function findKnownFood(name: string): Food | undefined {
-  return matchKnownFood(splitPhrases(name))?.food;
+/** Finds the food that `nameParts` denote together, without the cost of guessing the aisle of an unknown name. */
+export function findKnownFood(nameParts: string[]): Food | undefined {
+  return matchKnownFood(nameParts.flatMap(splitPhrases))?.food;
 }

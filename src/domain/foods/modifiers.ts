@@ -4,9 +4,7 @@ import { findForm } from './vocabulary/forms';
 import { isNeutralWord } from './vocabulary/neutral-words';
 
 /** Returns whether `word` describes a food without naming it. */
-export function isModifier(word: string): boolean {
-  return isNeutralWord(word) || findForm(word) !== undefined;
-}
+export const isModifier = memoize((word) => isNeutralWord(word) || findForm(word) !== undefined);
 
 /** Like `splitWords`, but a modifier of several words, such as "aus der Dose", is one element. */
 export const splitPhrases = memoize((text): string[] => {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 // prettier-ignore
 export const UNITS = [
   'g', 'kg', 'ml', 'cl', 'dl', 'l', 'tsp', 'tbsp', 'cup', 'oz', 'fl_oz', 'lb', 'pint', 'quart', 'gallon',
-  'clove', 'can', 'jar', 'bottle', 'package', 'box', 'bag', 'pot', 'tub', 'tube', 'cube', 'bar',
+  'clove', 'can', 'jar', 'bottle', 'package', 'box', 'crate', 'bag', 'pot', 'tub', 'tube', 'cube', 'bar',
   'pinch', 'knife_tip', 'dash', 'drop', 'splash',
   'bunch', 'handful', 'sprig', 'slice', 'head', 'stalk', 'stick', 'sheet', 'ball', 'roll', 'thumb', 'cm', 'inch',
 ] as const;

@@ -4,6 +4,7 @@ import { MAX_INGREDIENT_TEXT_LENGTH, type Ingredient } from './ingredient';
 import { NO_AMOUNT, type LineState } from './parser/line-state';
 import { removeListMarker } from './parser/list-marker';
 import { joinTokens, resolveInflectionMarkers, tokenizeText } from './parser/tokens';
+import { extractCapacity } from './steps/capacity';
 import { extractLeadingDescriptors } from './steps/descriptors';
 import { extractAlternativeCount, extractLeadingAmount, extractPieceWord } from './steps/leading-amount';
 import { extractNotes, extractTrailingPreparation } from './steps/notes';
@@ -61,5 +62,6 @@ export function parseIngredientLine(line: string): Ingredient {
   const name = buildName(state);
   if (name === '') return { ...NO_AMOUNT, name: text, note: null };
   const note = state.notes.map(trimPunctuation).filter(Boolean).join(', ');
-  return extractUnitFromName({ ...(state.amount ?? NO_AMOUNT), name, note: note || null });
+  const { quantity, quantity_max, unit } = state.amount ?? NO_AMOUNT;
+  return extractCapacity(extractUnitFromName({ quantity, quantity_max, unit, name, note: note || null }));
 }

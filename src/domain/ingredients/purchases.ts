@@ -1,8 +1,11 @@
-import { identifyFood, resolveFoodName, TAP_WATER_KEY } from '@domain/foods/identify-food';
+import { truncateText } from '@core/text';
+import type { Locale } from '@domain/account/locale';
+import { hasWordsBeyondLabel, identifyFood, resolveFoodName, TAP_WATER_KEY } from '@domain/foods/identify-food';
+import { removeBrand } from '@domain/foods/remove-brand';
 import { FOOD_KEYS_BY_PIECE_UNIT } from '@domain/foods/vocabulary/piece-units';
 
 import { scaleQuantity } from './amounts';
-import type { Ingredient, Purchase } from './ingredient';
+import { MAX_INGREDIENT_TEXT_LENGTH, type Ingredient, type Purchase, type Unit } from './ingredient';
 import { parseIngredientLine } from './parse-ingredient-line';
 import { isKnownFood } from './parser/known-foods';
 import type { PhraseTable } from './parser/phrase-table';
@@ -61,7 +64,15 @@ function listCompletions(first: string, last: string): string[] {
   const characters = [...last.slice(-MAX_SHARED_ENDING_LENGTH)];
   const endings = characters.map((_, index) => characters.slice(index).join(''));
   if (first.endsWith('-')) return endings.map((ending) => first.slice(0, -1) + ending);
-  return [...endings.filter((ending) => ending.startsWith(' ')).map((ending) => first + ending), first];
+  return endings.filter((ending) => ending.startsWith(' ')).map((ending) => first + ending);
+}
+
+/** Returns whether `first` is a flavour and no food to buy, as in "raspberry or strawberry sorbet". */
+function isFlavour(first: string, last: string): boolean {
+  const [lastFlavour = ''] = last.split(' ', 1);
+  const isProduce = (name: string) => identifyFood(name).aisle === 'produce';
+  const isSameFood = identifyFood(first).key === identifyFood(lastFlavour).key;
+  return isProduce(first) && isProduce(lastFlavour) && !isProduce(last) && !isSameFood;
 }
 
 /** Returns the first alternative of "Butter oder Margarine" if it is a known food, so that it merges with other lines. */
@@ -70,7 +81,8 @@ function selectAlternative(name: string): string {
   const last = others.at(-1);
   if (first === undefined || last === undefined) return name;
   if (identifyFood(first).key === TAP_WATER_KEY) return last;
-  return listCompletions(first, last).find(isKnownFood) ?? name;
+  const standsAlone = isKnownFood(first) && !isFlavour(first, last);
+  return listCompletions(first, last).find(isKnownFood) ?? (standsAlone ? first : name);
 }
 
 /** Reads the further amount in a note such as "plus 1 tbsp for greasing" or "plus 1 egg yolk". */
@@ -84,21 +96,44 @@ function listAdditions({ name, note }: Ingredient): Ingredient[] {
   return amount ? [{ ...amount, name, note }] : [];
 }
 
-function toPurchase(ingredient: Ingredient, factor: number): Purchase {
-  const selectedFood = extractUnitFromName({ ...ingredient, name: selectAlternative(ingredient.name) });
-  const { unit } = selectedFood;
+/** Gives units that mean the same for a food one spelling: "1 Stange Lauch" is 1 leek, and a celery stick a stalk. */
+function normalizeUnit(unit: Unit, name: string): Unit | null {
+  const { key, aisle } = identifyFood(name);
+  if (FOOD_KEYS_BY_PIECE_UNIT[unit]?.includes(key)) return null;
+  return unit === 'stick' && aisle === 'produce' ? 'stalk' : unit;
+}
+
+/** Returns one ingredient for each food that `ingredient` asks for. */
+function splitIntoFoods(ingredient: Ingredient): Ingredient[] {
+  return [...splitListedFoods(ingredient), ...listAdditions(ingredient)].map((food) =>
+    extractUnitFromName({ ...food, name: selectAlternative(food.name) }),
+  );
+}
+
+function toPurchase(food: Ingredient, factor: number, locale?: Locale): Purchase {
+  const { unit } = food;
   // "Bund Petersilie" is one bunch, but "Prise Salz" is nothing to count.
   const impliesOne = unit !== null && !VAGUE_UNITS.has(unit) && !EXACT_UNITS.has(unit);
-  const quantity = scaleQuantity(selectedFood.quantity_max ?? selectedFood.quantity ?? (impliesOne ? 1 : null), factor);
-  const name = resolveFoodName(selectedFood);
-  const isPieceUnit = unit !== null && FOOD_KEYS_BY_PIECE_UNIT[unit]?.includes(identifyFood(name).key);
-  return { name, quantity, unit: quantity === null || isPieceUnit ? null : unit };
+  const quantity = scaleQuantity(food.quantity_max ?? food.quantity ?? (impliesOne ? 1 : null), factor);
+  const name = resolveFoodName(food, locale);
+  return { name, quantity, unit: quantity === null || unit === null ? null : normalizeUnit(unit, name) };
 }
 
 /**
- * Returns what one buys for `ingredient`, multiplied by `factor`: at least one food, each at the top of its range.
- * Pass the ingredient unscaled, because its name can hold further amounts ("2 Eier + 1 Eigelb").
+ * Returns what one buys for a recipe's `ingredient`, multiplied by `factor`: at least one food, each at the top of its
+ * range. Pass the ingredient unscaled, because its name can hold further amounts ("2 Eier + 1 Eigelb").
  */
 export function listPurchases(ingredient: Ingredient, factor = 1): Purchase[] {
-  return [...splitListedFoods(ingredient), ...listAdditions(ingredient)].map((food) => toPurchase(food, factor));
+  return splitIntoFoods({ ...ingredient, name: removeBrand(ingredient.name) }).map((food) => toPurchase(food, factor));
+}
+
+/**
+ * Returns what one buys for an `item` that a user typed in `locale`. Every word is a request, so a brand stays in the
+ * name, and a name that says more than its label on the list ("Bio-Eier") is repeated in the note.
+ */
+export function listTypedPurchases(item: Ingredient, locale: Locale): (Purchase & Pick<Ingredient, 'note'>)[] {
+  return splitIntoFoods(item).map((food) => {
+    const note = [hasWordsBeyondLabel(food.name) ? food.name : null, item.note].filter(Boolean).join(', ');
+    return { ...toPurchase(food, 1, locale), note: truncateText(note, MAX_INGREDIENT_TEXT_LENGTH) || null };
+  });
 }

@@ -32,6 +32,24 @@ describe('identifyFood with a known food', () => {
   });
 
   it.each([
+    ['Kartoffeln vorwiegend festkochend', 'all_purpose_potato'],
+    ['Schokolade zartbitter', 'dark_chocolate'],
+    ['Wasser still', 'still_water'],
+    ['butter unsalted', 'unsalted_butter'],
+    ['milk whole', 'whole_milk'],
+  ])('reads the adjectives after the noun in %s', (name, key) => {
+    expect(getKey(name)).toBe(key);
+  });
+
+  it('finds a row that has only a plural by its singular', () => {
+    expect(getKey('red lentil')).toBe('red_lentil');
+  });
+
+  it('ignores a first word that a synonym contains', () => {
+    expect(getKey('green scallions')).toBe('spring_onion');
+  });
+
+  it.each([
     ['Eis', 'ice_cream'],
     ['peppers', 'bell_pepper'],
   ])('looks %s up before stripping a plural ending', (name, key) => {
@@ -47,6 +65,9 @@ describe('identifyFood with a known food', () => {
     ['frisch gemahlener schwarzer Pfeffer', 'black_pepper'],
     ['red chopped onion', 'red_onion'],
     ['etwas Stärke', 'cornstarch'],
+    ['top-shelf bourbon', 'bourbon'],
+    ['Mozzarella di Bufala Campana DOP', 'buffalo_mozzarella'],
+    ['Parmesan g.U.', 'parmesan'],
   ])('ignores the neutral words of %s', (name, key) => {
     expect(getKey(name)).toBe(key);
   });
@@ -55,6 +76,7 @@ describe('identifyFood with a known food', () => {
     ['organic whole milk', 'whole_milk'],
     ['fresh ground beef', 'ground_beef'],
     ['hot sauce', 'hot_sauce'],
+    ['Crisp-Fried Shallots', 'fried_shallots'],
   ])('keeps the modifier that is part of the name %s', (name, key) => {
     expect(getKey(name)).toBe(key);
   });
@@ -88,6 +110,9 @@ describe('identifyFood with two products', () => {
     ['veganer Feta', 'Feta'],
     ['gluten-free spaghetti', 'spaghetti'],
     ['sugar-free', 'sugar'],
+    ['red scallions', 'scallions'],
+    ['juice oranges', 'orange juice'],
+    ['sweet', 'sweets'],
     ['Weizenmehl Type 550', 'Weizenmehl'],
     ['hot sausages', 'sausages'],
     ['Kokosmilch', 'Milch'],
@@ -139,6 +164,7 @@ describe('identifyFood with an unknown food', () => {
     ['pickled radishes', 'canned'],
     ['getrocknete Apfelminze', 'spices'],
     ['dried peaches', 'dry_goods'],
+    ['candied kumquats', 'dry_goods'],
     ['ground venison', 'meat_fish'],
   ])('takes the aisle of %s from its form', (name, aisle) => {
     expect(identifyFood(name)).toMatchObject({ aisle, isKnown: false });

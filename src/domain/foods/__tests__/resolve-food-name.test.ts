@@ -117,3 +117,26 @@ describe('resolveFoodName without a unit', () => {
     expect(resolveName('lemon wedges', { quantity: 8 })).toBe('lemon wedges');
   });
 });
+
+describe('resolveFoodName with an unknown variety', () => {
+  it.each(['Kampot pepper', 'ungarischer Paprika'])('reads a teaspoon of %s as a spice', (name) => {
+    expect(resolveFood(name, { unit: 'tsp' })).toMatchObject({ aisle: 'spices', isKnown: false });
+  });
+
+  it('reads a counted pepper as produce', () => {
+    expect(resolveFood('shishito pepper', { quantity: 1 }).aisle).toBe('produce');
+  });
+});
+
+describe('resolveFoodName with paprika and no amount', () => {
+  it.each([
+    ['paprika', 'paprika_powder'],
+    ['Paprika', 'bell_pepper'],
+  ])('takes the language of %s from its letter case', (name, key) => {
+    expect(resolveFood(name, {}).key).toBe(key);
+  });
+
+  it('reads it as the vegetable if it is cut', () => {
+    expect(resolveFood('paprika', { note: 'sliced' }).key).toBe('bell_pepper');
+  });
+});

@@ -47,7 +47,7 @@ borlotti_bean | Borlottibohne(n) | borlotti bean(s), cranberry beans
 scarlet_bean | Käferbohne(n), Feuerbohnen | scarlet runner bean(s)
 black_eyed_pea | Schwarzaugenbohne(n), Augenbohnen | black-eyed pea(s), black-eyed beans
 adzuki_bean | Adzukibohne(n) | adzuki bean(s)
-baked_beans | Baked Beans, gebackene Bohnen | baked beans
+baked_beans | Baked Beans, gebackene Bohnen | baked beans, Heinz beans
 refried_beans | Bohnenmus | refried beans
 chili_beans | Chilibohnen | chili beans
 canned_lentil | Linsen aus der Dose | canned lentils

@@ -9,7 +9,7 @@ duck_egg | Entenei(er) | duck egg(s)
 # Milk and its alternatives
 milk* | Milch, Kuhmilch, Frischmilch | milk, cow's milk, dairy milk
 whole_milk* | Vollmilch, Milch 3,5 %, 3,5 % Milch | whole milk, full-fat milk, full-cream milk
-low_fat_milk | fettarme Milch, Halbfettmilch, teilentrahmte Milch, Milch 1,5 %, 1,5 % Milch | low-fat milk, semi-skimmed milk, reduced-fat milk, 2% milk
+low_fat_milk | fettarme Milch, Halbfettmilch, teilentrahmte Milch, Milch 1,5 %, 1,5 % Milch | low-fat milk, semi-skimmed milk, reduced-fat milk, 2% milk, semi-skimmed
 skim_milk | Magermilch, entrahmte Milch | skim milk, skimmed milk, nonfat milk, fat-free milk
 long_life_milk | H-Milch, Haltbarmilch, haltbare Milch | long-life milk, UHT milk
 lactose_free_milk | laktosefreie Milch | lactose-free milk
@@ -49,7 +49,7 @@ oat_cream | Hafersahne, Hafer-Cuisine | oat cream
 # Butter and fats
 butter* | Butter, Süßrahmbutter, Markenbutter, Teebutter, Anke, Butterflöckchen | butter
 unsalted_butter | ungesalzene Butter | unsalted butter, sweet butter
-salted_butter | gesalzene Butter, Salzbutter, Meersalzbutter | salted butter
+salted_butter | gesalzene Butter, Salzbutter, Meersalzbutter | salted butter, slightly salted butter
 cultured_butter | Sauerrahmbutter | cultured butter
 herb_butter | Kräuterbutter | herb butter
 garlic_butter | Knoblauchbutter | garlic butter
@@ -61,7 +61,7 @@ rama | Rama | Rama
 lard | Schweineschmalz, Schmalz | lard
 
 # Yogurt, quark and desserts
-yogurt* | Joghurt, Naturjoghurt, Jogurt, Joghurt natur, Joghurt nature | yogurt, yoghurt, plain yogurt, plain yoghurt, natural yogurt, natural yoghurt
+yogurt* | Joghurt, Naturjoghurt, Joghurt natur, Joghurt nature | yogurt, yoghurt, plain yogurt, plain yoghurt, natural yogurt, natural yoghurt
 whole_milk_yogurt | Vollmilchjoghurt | whole milk yogurt, full-fat yogurt, full-fat yoghurt, plain whole milk yogurt
 low_fat_yogurt | fettarmer Joghurt, Magerjoghurt, Magermilchjoghurt | low-fat yogurt, low-fat yoghurt, low-fat plain yogurt, plain low-fat yogurt
 greek_yogurt* | griechischer Joghurt, Joghurt griechischer Art | Greek yogurt, Greek yoghurt, Greek-style yogurt, Greek-style yoghurt
@@ -99,7 +99,7 @@ ricotta | Ricotta | ricotta, ricotta cheese
 mascarpone | Mascarpone | mascarpone, mascarpone cheese
 mozzarella* | Mozzarella, Mozzarellakugel(n) | mozzarella, mozzarella cheese
 fior_di_latte | Fior di Latte | fior di latte
-buffalo_mozzarella | Büffelmozzarella, Mozzarella di Bufala | buffalo mozzarella
+buffalo_mozzarella | Büffelmozzarella, Mozzarella di Bufala, Mozzarella di Bufala Campana | buffalo mozzarella
 mini_mozzarella | Mini-Mozzarella, Mozzarellabällchen, Mini-Mozzarellakugeln, Mozzarelline | mozzarella pearls, bocconcini, mini mozzarella balls
 shredded_mozzarella | geriebener Mozzarella | shredded mozzarella, shredded mozzarella cheese, grated mozzarella, grated mozzarella cheese
 burrata | Burrata | burrata, burrata cheese
@@ -139,6 +139,8 @@ parmesan* | Parmesan, Parmesankäse, Parmigiano | Parmesan, Parmesan cheese, Par
 grana_padano | Grana Padano | Grana Padano
 pecorino | Pecorino, Pecorinokäse | pecorino, pecorino cheese, Pecorino Romano, Pecorino Romano cheese, Romano cheese
 gouda* | Gouda, Goudakäse | Gouda, Gouda cheese
+young_gouda | junger Gouda | young Gouda, mild Gouda
+medium_gouda | mittelalter Gouda, Gouda mittelalt | medium-aged Gouda
 edam | Edamer | Edam, Edam cheese
 emmental | Emmentaler, Emmentaler Käse, Schweizer Käse | Swiss cheese, Emmental, Emmental cheese, Emmenthal
 gruyere | Gruyère, Greyerzer | Gruyère, Gruyère cheese

@@ -12,6 +12,7 @@ ginger_beer | Ingwerbier | ginger beer
 root_beer | Root Beer | root beer
 cola* | Cola | cola, Coke, Coca-Cola
 diet_cola | Cola light | diet cola, Diet Coke
+zero_sugar_cola | Cola Zero | zero-sugar cola, Coke Zero
 cola_orange | Cola-Mix, Spezi | orange cola
 soft_drink | Limonade[n], Limo, Softdrink(s), Brause | soft drink(s), soda, fizzy drink(s)
 lemonade | Zitronenlimonade | lemonade
@@ -59,7 +60,7 @@ simple_syrup | Zuckersirup, Läuterzucker | simple syrup, sugar syrup
 # Coffee and tea
 coffee* | Kaffee, Bohnenkaffee | coffee, black coffee
 ground_coffee | gemahlener Kaffee, Kaffeepulver, Filterkaffee | ground coffee, filter coffee
-coffee_beans | Kaffeebohne(n) | coffee bean(s)
+coffee_beans | Kaffeebohne(n), Kaffee ganze Bohne(n) | coffee bean(s), whole bean coffee
 instant_coffee | löslicher Kaffee, Instantkaffee, lösliches Kaffeepulver, Instant-Kaffeepulver | instant coffee, instant coffee granules, instant coffee powder, coffee granules
 decaf_coffee | entkoffeinierter Kaffee, koffeinfreier Kaffee | decaf coffee, decaf
 espresso | Espresso | espresso, espresso coffee

@@ -84,7 +84,7 @@ malt_extract | Malzextrakt | malt extract, barley malt syrup
 # Baking
 baking_powder* | Backpulver | baking powder
 tartar_baking_powder | Weinsteinbackpulver | phosphate-free baking powder
-baking_soda | Natron, Speisenatron, Backnatron, Speisesoda | baking soda, bicarbonate of soda, bicarb, bicarb soda, sodium bicarbonate
+baking_soda | Natron, Speisenatron, Backnatron, Speisesoda | baking soda, bicarbonate of soda, bicarb, bicarb soda, sodium bicarbonate, bicarbonate soda
 cream_of_tartar | Weinstein | cream of tartar
 yeast* | Hefe, Germ, Backhefe | yeast
 dried_yeast* | Trockenhefe, Trockengerm, Trockenbackhefe | dry yeast, active dry yeast, dried active yeast
@@ -177,7 +177,7 @@ ground_nut | gemahlene Nüsse, geriebene Nüsse | finely ground nuts
 mixed_nuts | Nussmischung, gemischte Nüsse, Nussmix | mixed nuts
 trail_mix | Studentenfutter | trail mix
 almond* | Mandel(n), Mandelkern(e), ganze Mandeln | almond(s), whole almonds
-ground_almond | gemahlene Mandeln, geriebene Mandeln | ground almonds, almond meal
+ground_almond | gemahlene Mandeln, geriebene Mandeln | ground almonds, almond meal, almond powder
 sliced_almond | Mandelblättchen, gehobelte Mandeln | sliced almonds, flaked almonds, almond flakes
 slivered_almond | Mandelstifte, gestiftelte Mandeln, Mandelsplitter | slivered almonds
 chopped_almond | gehackte Mandeln | chopped almonds
@@ -244,6 +244,8 @@ dried_porcini | getrocknete Steinpilze | dried porcini
 dried_shiitake | getrocknete Shiitake | dried shiitake mushroom(s)
 wood_ear | Mu-Err-Pilz(e) | wood ear mushroom(s)
 fried_onions | Röstzwiebeln | crispy fried onions, fried onions, French fried onions, crispy onions
+fried_shallots | Röstschalotten | crispy fried shallots, fried shallots, crispy shallots, crisp-fried shallots
+fried_garlic | Röstknoblauch | crispy fried garlic, fried garlic, crispy garlic, crisp-fried garlic
 nori | Noriblatt/Noriblätter, Nori | nori, nori sheet(s), nori seaweed
 kombu | Kombu | kombu
 wakame | Wakame | wakame
@@ -363,7 +365,7 @@ vegetable_oil* | Pflanzenöl, neutrales Öl, neutrales Pflanzenöl, geschmacksne
 olive_oil* | Olivenöl | olive oil
 extra_virgin_olive_oil | natives Olivenöl extra, Olivenöl extra vergine, natives Olivenöl, Olivenöl nativ extra, kaltgepresstes Olivenöl | extra-virgin olive oil, virgin olive oil, EVOO
 sunflower_oil* | Sonnenblumenöl | sunflower oil
-canola_oil* | Rapsöl | canola oil, rapeseed oil
+canola_oil* | Rapsöl | canola oil, rapeseed oil, canola
 coconut_oil | Kokosöl, Kokosfett, Kokosnussöl | coconut oil, virgin coconut oil
 sesame_oil | Sesamöl | sesame oil, sesame seed oil
 toasted_sesame_oil | geröstetes Sesamöl | toasted sesame oil, dark sesame oil, roasted sesame oil

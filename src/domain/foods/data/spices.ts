@@ -58,7 +58,7 @@ ground_clove | gemahlene Nelken, Nelkenpulver | ground cloves
 allspice | Piment, Nelkenpfeffer, Neugewürz | allspice
 allspice_berry | Pimentkorn/Pimentkörner | allspice berry/allspice berries, whole allspice
 cardamom | Kardamom, Kardamompulver | cardamom, cardamom powder
-cardamom_pod | Kardamomkapsel(n), grüne Kardamomkapsel(n), ganzer Kardamom | cardamom pod(s), green cardamom pod(s), whole cardamom
+cardamom_pod | Kardamomkapsel(n), grüne Kardamomkapsel(n), ganzer Kardamom | cardamom pod(s), green cardamom pod(s), whole cardamom, green cardamom
 cumin* | Kreuzkümmel, Kumin, Kreuzkümmelpulver | ground cumin, cumin, cumin powder
 cumin_seeds | Kreuzkümmelsamen, ganzer Kreuzkümmel | cumin seed(s), whole cumin, whole cumin seeds
 caraway | Kümmel, Kümmelsamen, ganzer Kümmel | caraway seed(s), caraway

@@ -23,10 +23,10 @@ export const findHeadWordAisle = createTermLookup<Aisle>([
   [
     'dry_goods',
     `meal, starch, flakes, grain, grains, seed, seeds, crumbs, mix, syrup, extract, essence, flavoring, flavouring,
-    coloring, colouring, dye, wafers, bar, bars, candies, glaze, dal, Flocken, Schrot, Körner, Kerne, Samen, Saat, Sirup, Dicksaft,
+    coloring, colouring, dye, wafers, bar, bars, candies, crystals, glaze, dal, Flocken, Schrot, Körner, Kerne, Samen, Saat, Sirup, Dicksaft,
     Aroma, Extrakt, Streusel, Glasur, Dekor, Riegel, Gebäck, Mischung`,
   ],
-  ['spices', 'sauce, paste, powder, rub, masala, marinade, Pulver, Würze, Würzmischung'],
+  ['spices', 'sauce, paste, powder, rub, masala, marinade, spice, Gewürz, Pulver, Würze, Würzmischung'],
   ['canned', 'purée, filling, Mus, Mark, Eintopf'],
   ['frozen', 'Eis'],
   ['drinks', 'drinks, nectar, liquor, beverage, Getränk, Getränke, Nektar, Schorle, Brand, Geist, Punsch, Tee'],
@@ -35,6 +35,11 @@ export const findHeadWordAisle = createTermLookup<Aisle>([
     `paper, bags, liners, cleaner, cloth, brush, gloves, polish, remover, Papier, Folie, Beutel, Tüten, Tuch, Tücher,
     Reiniger, Entferner, Bürste, Handschuhe, Förmchen, Tabletten, Salbe`,
   ],
+]);
+
+/** Finds a word that turns fresh produce into a dry good: "candied kumquats", "gefriergetrocknete Himbeeren". */
+export const findPreservingWord = createTermLookup([
+  [true, 'candied, crystallized, crystallised, glacé, dehydrated, kandiert*, gefriergetrocknet*'],
 ]);
 
 export type PartKind = 'leaf' | 'piece';

@@ -7,7 +7,10 @@ const ARTICLES = 'a, an, the, some, of, der, die, das, ein*, etwas';
 const QUALITIES = `
   organic, free-range, good, best, quality, high-quality, nice, pure, real, regular, store-bought, shop-bought,
   ready-made, packaged, prepared, homemade, unbleached, leftover, your, favorite, favourite, additional, extra, more, very,
-  bio, gut*, hochwertig*, rein*, echt*, normal*, hausgemacht*, selbstgemacht*, sehr`;
+  premium, top-quality, top-shelf, decent, authentic, flavorful, flavourful,
+  bio, gut*, best*, hochwertig*, rein*, echt*, normal*, hausgemacht*, selbstgemacht*, sehr`;
+
+const QUALITY_MARKS = 'AOC, AOP, DOC, DOP, IGP, PDO, PGI, gU, ggA, Fairtrade, Demeter';
 
 const SIZES = 'small, medium, large, big, size, sized, klein*, groß*, mittelgroß*, mittler*, Größe M, Größe L';
 
@@ -23,7 +26,7 @@ const PREPARATIONS = `
   entsteint*, blanchiert*, gesiebt*, geschlagen*, gepresst*`;
 
 const findNeutralAisles = createTermLookup<readonly Aisle[]>([
-  [AISLES, [ARTICLES, QUALITIES, SIZES, TEMPERATURES, PREPARATIONS].join(',')],
+  [AISLES, [ARTICLES, QUALITIES, QUALITY_MARKS, SIZES, TEMPERATURES, PREPARATIONS].join(',')],
   [['produce'], 'ripe, overripe, firm, crisp, juicy, tender, young, unwaxed, reif*, überreif*, fest*, jung*, knackig*'],
   [['produce'], 'saftig*, unbehandelt*, ungespritzt*'],
   [['bakery'], 'stale, day-old, alt*, altbacken*, vom Vortag'],

@@ -2,7 +2,8 @@ import type { Unit } from '@domain/ingredients/ingredient';
 
 /** The foods for which a unit means one whole piece, so that "1 Stange Lauch" and "1 leek" are the same purchase. */
 export const FOOD_KEYS_BY_PIECE_UNIT: Partial<Record<Unit, readonly string[]>> = {
-  stalk: ['leek'],
+  stalk: ['leek', 'cinnamon_stick', 'vanilla_bean', 'baguette'],
+  stick: ['leek', 'cinnamon_stick', 'vanilla_bean'],
   head: [
     'broccoli',
     'cauliflower',

@@ -4,7 +4,7 @@ const GERMAN_ENDINGS = ['', 'e', 'em', 'en', 'er', 'es'];
 
 /** Returns the terms of a comma-separated `list`, in which "frisch*" stands for every inflection of the adjective. */
 function parseTermList(list: string): string[] {
-  return toTerm(foldSpelling(list).replace(/[ -]/g, ''))
+  return toTerm(foldSpelling(list).replace(/[ '-]/g, ''))
     .split(',')
     .flatMap((term) => (term.endsWith('*') ? GERMAN_ENDINGS.map((ending) => term.slice(0, -1) + ending) : term));
 }

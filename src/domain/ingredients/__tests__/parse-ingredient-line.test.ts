@@ -25,6 +25,22 @@ const CASES_BY_TOPIC: Record<string, Case[]> = {
     ['2 halbe Hähnchen', 2, null, 'halbe Hähnchen'],
     ['half a dozen eggs', 6, null, 'eggs'],
   ],
+  'packaging and sizes': [
+    ['1 Kasten Bier', 1, 'crate', 'Bier'],
+    ['2 Kisten Sprudel', 2, 'crate', 'Sprudel'],
+    ['3 Riegel Schokolade', 3, 'stick', 'Schokolade'],
+    ['dozen eggs', 12, null, 'eggs'],
+    ['6-pack beer', null, null, '6-pack beer'],
+    ['Müllbeutel 60 l', null, null, 'Müllbeutel', '60 l'],
+    ['13 gallon trash bags', null, null, 'trash bags', '13 gallons'],
+    ['Blumenerde 20 l', 20, 'l', 'Blumenerde'],
+  ],
+  'descriptors that belong to the name': [
+    ['500 g minced beef or lamb', 500, 'g', 'minced beef or lamb'],
+    ['crushed red pepper to taste', null, null, 'crushed red pepper', 'to taste'],
+    ['1 egg white beaten', 1, null, 'egg white', 'beaten'],
+    ['fresh or thawed, frozen okra', null, null, 'fresh or frozen okra', 'thawed'],
+  ],
   ranges: [
     ['3–4 Tomaten', [3, 4], null, 'Tomaten'],
     ['1 - 1 ½ TL Salz', [1, 1.5], 'tsp', 'Salz'],

@@ -1,10 +1,11 @@
+import type { Locale } from '@domain/account/locale';
 import { findFoodByKey } from '@domain/foods/dictionary';
 import { identifyFood } from '@domain/foods/identify-food';
 import { FOOD_KEYS_BY_PIECE_UNIT } from '@domain/foods/vocabulary/piece-units';
 
 import type { Unit } from '../ingredient';
 import { parseIngredientLine } from '../parse-ingredient-line';
-import { listPurchases } from '../purchases';
+import { listPurchases, listTypedPurchases } from '../purchases';
 
 function describePurchase(name: string, quantity: number | null = null, unit: Unit | null = null) {
   return { foodKey: identifyFood(name).key, quantity, unit };
@@ -34,6 +35,10 @@ describe('listPurchases', () => {
   it.each([
     ['2 Stangen Lauch', '2 leeks'],
     ['1 head cauliflower', '1 Blumenkohl'],
+    ['1 Stange Zimt', '1 cinnamon stick'],
+    ['2 celery sticks', '2 Stangen Sellerie'],
+    ['4 cardamom', '4 cardamom pods'],
+    ['Kasten Wasser', '1 case of mineral water'],
   ])('counts "%s" as "%s"', (line, countedLine) => {
     expect(listLinePurchases(line)).toEqual(listLinePurchases(countedLine));
   });
@@ -87,6 +92,15 @@ describe('listPurchases', () => {
     expect(listLinePurchases(line)).toEqual([describePurchase(expectedName)]);
   });
 
+  it('does not select the flavour of an alternative as a food', () => {
+    const line = 'raspberry or strawberry sorbet';
+    expect(listLinePurchases(line)).toEqual([describePurchase(line)]);
+  });
+
+  it('removes a brand', () => {
+    expect(listLinePurchases('500 g Barilla Spaghetti')).toEqual([describePurchase('Spaghetti', 500, 'g')]);
+  });
+
   it('scales the amount of a further food too', () => {
     const purchases = listPurchases(parseIngredientLine('2 Eier + 50 ml Milch'), 2);
     expect(purchases.map(({ quantity }) => quantity)).toEqual([4, 100]);
@@ -115,5 +129,28 @@ describe('listPurchases', () => {
   it('finds the unit in a name that the user entered in its own field', () => {
     const ingredient = { quantity: 2, quantity_max: null, unit: null, name: 'Knoblauchzehen', note: null };
     expect(listPurchases(ingredient)).toEqual([{ name: 'Knoblauch', quantity: 2, unit: 'clove' }]);
+  });
+});
+
+describe('listTypedPurchases', () => {
+  const readTypedItem = (text: string, locale: Locale) => listTypedPurchases(parseIngredientLine(text), locale);
+
+  it('keeps a brand in the name', () => {
+    expect(readTypedItem('Barilla Spaghetti', 'de')).toMatchObject([{ name: 'Barilla Spaghetti', note: null }]);
+  });
+
+  it('repeats in the note a name that says more than its label', () => {
+    expect(readTypedItem('6 Bio-Eier für Oma', 'de')).toMatchObject([{ quantity: 6, note: 'Bio-Eier, für Oma' }]);
+  });
+
+  it.each(['Eier', 'hot sauce', 'TK-Spinat'])('adds no note to %s', (text) => {
+    expect(readTypedItem(text, 'de')).toMatchObject([{ note: null }]);
+  });
+
+  it.each<[string, Locale, string]>([
+    ['Paprika', 'en', 'paprika_powder'],
+    ['paprika', 'de', 'bell_pepper'],
+  ])('reads %s in the locale %s as %s', (text, locale, expectedKey) => {
+    expect(readTypedItem(text, locale).map(({ name }) => identifyFood(name).key)).toEqual([expectedKey]);
   });
 });

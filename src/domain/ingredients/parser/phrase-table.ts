@@ -3,6 +3,7 @@ import { groupBy } from '@core/collections';
 import { toLookupKey, type Tokens } from './tokens';
 
 const ADJECTIVE_ENDINGS = ['', 'e', 'em', 'en', 'er', 'es'];
+const PHRASE = /[^|\s]+(?: [^|\s]+)*/g;
 
 export interface PhraseMatch<T> {
   value: T;
@@ -16,21 +17,31 @@ export interface PhraseTable<T> {
   skipPhrase(tokens: Tokens, startIndex: number): number;
 }
 
-function expandPhrases(phraseList: string): string[] {
-  const phrases = toLookupKey(phraseList).match(/[^|\s]+(?: [^|\s]+)*/g) ?? [];
-  return phrases.flatMap((phrase) =>
-    phrase.indexOf('*') > 0 ? ADJECTIVE_ENDINGS.map((ending) => phrase.replace('*', ending)) : phrase,
-  );
+interface Phrase<T> {
+  keys: string[];
+  value: T;
+}
+
+function listInflections(phrase: string): string[] {
+  return phrase.indexOf('*') > 0 ? ADJECTIVE_ENDINGS.map((ending) => phrase.replace('*', ending)) : [phrase];
 }
 
 /** Groups the phrases by their first token, longest first. */
 function buildIndex<T>(rows: readonly (readonly [T, string])[]) {
-  const entries = rows.flatMap(([value, phraseList]) =>
-    expandPhrases(phraseList).map((phrase) => ({ keys: phrase.split(' '), value })),
-  );
-  const index = groupBy(entries, ({ keys }) => keys[0]);
+  const phrases: Phrase<T>[] = [];
+  for (const [value, phraseList] of rows) {
+    for (const phrase of toLookupKey(phraseList).match(PHRASE) ?? []) {
+      listInflections(phrase).forEach((text) => phrases.push({ keys: text.split(' '), value }));
+    }
+  }
+  const index = groupBy(phrases, ({ keys }) => keys[0]);
   index.forEach((group) => group.sort((first, second) => second.keys.length - first.keys.length));
   return index;
+}
+
+function matchFirstPhrase<T>(phrases: Phrase<T>[], tokens: Tokens, startIndex: number): PhraseMatch<T> | null {
+  const phrase = phrases.find(({ keys }) => keys.every((key, offset) => tokens[startIndex + offset]?.key === key));
+  return phrase ? { value: phrase.value, endIndex: startIndex + phrase.keys.length } : null;
 }
 
 /**
@@ -39,14 +50,12 @@ function buildIndex<T>(rows: readonly (readonly [T, string])[]) {
  * first use, so that importing a table costs nothing.
  */
 export function createPhraseTable<T>(rows: readonly (readonly [T, string])[]): PhraseTable<T> {
-  let entriesByFirstKey: ReturnType<typeof buildIndex<T>> | undefined;
+  let phrasesByFirstKey: ReturnType<typeof buildIndex<T>> | undefined;
 
   function matchPhrase(tokens: Tokens, startIndex: number): PhraseMatch<T> | null {
-    entriesByFirstKey ??= buildIndex(rows);
-    const entry = entriesByFirstKey
-      .get(tokens[startIndex]?.key)
-      ?.find(({ keys }) => keys.every((key, offset) => tokens[startIndex + offset]?.key === key));
-    return entry ? { value: entry.value, endIndex: startIndex + entry.keys.length } : null;
+    phrasesByFirstKey ??= buildIndex(rows);
+    const phrases = phrasesByFirstKey.get(tokens[startIndex]?.key);
+    return phrases ? matchFirstPhrase(phrases, tokens, startIndex) : null;
   }
 
   return { matchPhrase, skipPhrase: (tokens, startIndex) => matchPhrase(tokens, startIndex)?.endIndex ?? startIndex };

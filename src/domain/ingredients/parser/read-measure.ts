@@ -55,7 +55,7 @@ export function readUnit(tokens: Tokens, startIndex: number, quantity = 1): Unit
   const unitEndIndex = repetition?.value === match.value ? repetition.endIndex : match.endIndex;
   const endIndex = TRAILING_UNIT_MODIFIERS.skipPhrase(tokens, unitEndIndex);
   const notes = [joinTokens(tokens, startIndex, unitIndex), joinTokens(tokens, unitEndIndex, endIndex)];
-  return { ...match.value, notes, endIndex };
+  return { unit: match.value.unit, factor: match.value.factor, notes, endIndex };
 }
 
 export function isArticle(tokens: Tokens, startIndex: number): boolean {

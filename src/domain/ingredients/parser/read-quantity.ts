@@ -1,4 +1,6 @@
-import { parseIngredient } from 'parse-ingredient';
+import { numericQuantity } from 'numeric-quantity';
+
+import { memoize } from '@domain/foods/memoize';
 
 import type { PhraseMatch } from './phrase-table';
 import type { Tokens } from './tokens';
@@ -10,30 +12,16 @@ const POSITIVE_INTEGER = /^[1-9]\d*$/;
 const AMBIGUOUS_THOUSANDS = /^[1-9]\d?[.,]\d{3}$/;
 const THOUSANDS_MARKS = /['’]|[.,](?=\d{3}[.,]\d{1,2}$)/g;
 
-const MAX_CACHE_SIZE = 500;
-
 interface QuantityRange {
   quantity: number;
   quantity_max: number | null;
 }
 
-/** `parseIngredient` compiles several Unicode patterns on every call, and recipes repeat few distinct quantities. */
-const rangesByText = new Map<string, QuantityRange | null>();
-
-function evaluateRange(text: string): QuantityRange | null {
-  if (POSITIVE_INTEGER.test(text)) return { quantity: Number(text), quantity_max: null };
-  const cachedRange = rangesByText.get(text);
-  if (cachedRange !== undefined) return cachedRange;
-
-  const [parsed] = parseIngredient(text, { round: false });
-  const range =
-    parsed?.quantity && parsed.description === ''
-      ? { quantity: parsed.quantity, quantity_max: parsed.quantity2 }
-      : null;
-  if (rangesByText.size >= MAX_CACHE_SIZE) rangesByText.clear();
-  rangesByText.set(text, range);
-  return range;
-}
+/** Returns the value of `numeral`, or null unless it is positive and finite. */
+const evaluateNumeral = memoize((numeral) => {
+  const value = numericQuantity(numeral, { round: false });
+  return value > 0 && Number.isFinite(value) ? value : null;
+});
 
 /** The unit decides, because a line does not state its language: "1.250 g" is 1250 g and "1.250 kg" is 1.25 kg. */
 function hasThousandsMark(numeral: string, tokens: Tokens, endIndex: number): boolean {
@@ -73,11 +61,16 @@ function readMixedNumeral(tokens: Tokens, startIndex: number): PhraseMatch<strin
 /** Reads a quantity or an ascending range, written in digits or words in either language. */
 export function readQuantity(tokens: Tokens, startIndex: number): PhraseMatch<QuantityRange> | null {
   const lower = readMixedNumeral(tokens, startIndex);
-  if (!lower) return null;
+  const quantity = lower && evaluateNumeral(lower.value);
+  if (!quantity) return null;
 
   const separator = RANGE_SEPARATORS.matchPhrase(tokens, lower.endIndex);
   const upper = separator && readMixedNumeral(tokens, separator.endIndex);
-  const range = evaluateRange(upper && upper.value !== lower.value ? `${lower.value} to ${upper.value}` : lower.value);
-  if (!range || (range.quantity_max !== null && range.quantity_max <= range.quantity)) return null;
-  return { value: range, endIndex: (upper ?? lower).endIndex };
+  if (!upper || upper.value === lower.value) {
+    return { value: { quantity, quantity_max: null }, endIndex: (upper ?? lower).endIndex };
+  }
+  const quantity_max = evaluateNumeral(upper.value);
+  return quantity_max && quantity_max > quantity
+    ? { value: { quantity, quantity_max }, endIndex: upper.endIndex }
+    : null;
 }

@@ -1,3 +1,5 @@
+import { memoize } from '@domain/foods/memoize';
+
 export interface Token {
   kind: 'number' | 'word' | 'symbol' | 'bracketed';
   /** The text as written. A `bracketed` token spans its brackets and everything between them. */
@@ -12,19 +14,23 @@ export type Tokens = readonly Token[];
 /** An optional inflection after a word: "Ei(er)", "egg(s)", "Zehe/n". */
 const INFLECTION_MARKER = /\(-?(e?[nrs]|e|se|nen)\)|\/-?(e?[nrs]|e)(?![a-zäöüß])/gi;
 
-/** Captures a number, else a word with its hyphens, inflection marker and abbreviation dot, else any one character. */
-const TOKEN_PATTERN =
-  /(\d+(?:(?:[.,'’]| ?[/⁄] ?)\d+)*|\B\.\d+|[¼-¾⅐-⅞])|(\p{L}+(?:\.?[-'’]\p{L}+)*(?:\(-?[enrsENRS]{1,3}\)|\/-?[enrsENRS]{1,2}(?![^ ,]))?\.?)|\S/gu;
+/** "2", "1.000,5", "1 / 2", ".5", "½" */
+const NUMBER = String.raw`\d+(?:(?:[.,'’]| ?[/⁄] ?)\d+)*|\B\.\d+|[¼-¾⅐-⅞]`;
+/** Letters of any script. `\p{L}` would take milliseconds to compile. */
+const LETTERS = '[A-Za-zÀ-ÖØ-öø-\u1fff\u3040-\ud7ff\ufb00-\ufb06]+';
+/** A word with its hyphens, its inflection marker and its abbreviation dot. */
+const WORD = String.raw`${LETTERS}(?:\.?[-'’]${LETTERS})*(?:\(-?[enrsENRS]{1,3}\)|/-?[enrsENRS]{1,2}(?![^ ,]))?\.?`;
+const TOKEN_PATTERN = new RegExp(String.raw`(${NUMBER})|(${WORD})|\S`, 'gu');
 
 const TRANSLITERATIONS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss' };
 
 /** Makes "Päckchen" equal to "PAECKCHEN", "Msp." to "Msp" and "Zehe/n" to "Zehe". */
-export function toLookupKey(word: string): string {
-  return word
+export const toLookupKey = memoize((word) =>
+  word
     .toLowerCase()
     .replace(INFLECTION_MARKER, '')
-    .replace(/[äöüß.]/g, (character) => TRANSLITERATIONS[character] ?? '');
-}
+    .replace(/[äöüß.]/g, (character) => TRANSLITERATIONS[character] ?? ''),
+);
 
 /** Turns "Ei(er)" into "Eier" or "Ei", and "Lorbeerblatt/-blätter" into one of its two forms. */
 export function resolveInflectionMarkers(text: string, isPlural: boolean): string {

@@ -43,9 +43,12 @@ function selectNoteDescriptors(tokens: Tokens, descriptors: Descriptor[]): Set<D
     if (isNote || (kind === 'adverb' && selected.has(nextDescriptor))) selected.add(descriptor);
     nextDescriptor = descriptor;
   }
+  // A conjunction stays only between two words that stay: "fresh or thawed, frozen" keeps its "or".
+  const lastPropertyIndex = descriptors.map(({ kind }) => kind).lastIndexOf('property');
   descriptors.forEach((descriptor, index) => {
-    const hasSelectedNeighbour = selected.has(descriptors[index - 1]) || selected.has(descriptors[index + 1]);
-    if (descriptor.kind === 'conjunction' && hasSelectedNeighbour) selected.add(descriptor);
+    const losesLeftWord = selected.has(descriptors[index - 1]);
+    const losesRightWord = selected.has(descriptors[index + 1]) && index > lastPropertyIndex;
+    if (descriptor.kind === 'conjunction' && (losesLeftWord || losesRightWord)) selected.add(descriptor);
   });
   return selected;
 }

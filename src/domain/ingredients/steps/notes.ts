@@ -1,7 +1,7 @@
 import { identifyFood } from '@domain/foods/identify-food';
 
 import { readDescriptors, skipDescriptors } from './descriptors';
-import { isKnownFood, MAX_FOOD_WORD_COUNT } from '../parser/known-foods';
+import { isKnownFood, readFoodWords } from '../parser/known-foods';
 import type { LineState } from '../parser/line-state';
 import { readMeasure } from '../parser/read-measure';
 import { getBracketContent, joinTokens, readWords, type Tokens } from '../parser/tokens';
@@ -37,14 +37,8 @@ function isSeparator(tokens: Tokens, index: number): boolean {
 
 /** Returns whether the words from `startIndex` up to the next separator or note are a known food. */
 function startsListedFood(tokens: Tokens, startIndex: number): boolean {
-  const candidate = tokens.slice(startIndex, startIndex + MAX_FOOD_WORD_COUNT);
-  const boundaryIndex = candidate.findIndex(
-    ({ kind }, index) =>
-      kind !== 'word' || NOTE_OPENERS.matchPhrase(candidate, index) || LIST_SEPARATORS.matchPhrase(candidate, index),
-  );
-  const endIndex = boundaryIndex < 0 ? candidate.length : boundaryIndex;
-  const nounIndex = skipDescriptors(candidate, 0);
-  return nounIndex < endIndex && isKnownFood(joinTokens(candidate, nounIndex, endIndex));
+  const words = readFoodWords(tokens, startIndex);
+  return isKnownFood(joinTokens(words, skipDescriptors(words, 0)));
 }
 
 function offersChoice(tokens: Tokens): boolean {
@@ -130,7 +124,10 @@ export function extractTrailingPreparation(line: LineState): LineState {
     const endIndex = descriptors.at(-1)?.endIndex ?? index;
     const endsName = tokens[endIndex]?.kind !== 'word' || PREPOSITIONS.matchPhrase(tokens, endIndex) !== null;
     if (endsName && descriptors.some(({ kind }) => kind === 'preparation' || kind === 'size')) {
-      return { ...line, tokens: tokens.slice(0, index), notes: [...line.notes, joinTokens(tokens, index)] };
+      // The first descriptor can be the end of the name: "egg white beaten".
+      const extendsName = descriptors[0]?.kind === 'property' && isKnownFood(joinTokens(tokens, 0, index + 1));
+      const noteIndex = extendsName ? index + 1 : index;
+      return { ...line, tokens: tokens.slice(0, noteIndex), notes: [...line.notes, joinTokens(tokens, noteIndex)] };
     }
     index = endIndex + 1;
   }

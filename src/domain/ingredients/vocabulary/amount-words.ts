@@ -13,7 +13,7 @@ export const NUMBER_WORDS = createPhraseTable([
   ['9', 'nine | neun'],
   ['10', 'ten | zehn'],
   ['11', 'eleven | elf'],
-  ['12', 'twelve | zwölf'],
+  ['12', 'twelve | dozen | zwölf | dutzend'],
   ['15', 'fifteen | fünfzehn'],
   ['20', 'twenty | zwanzig'],
   ['1/2', 'half | a half | one half | one-half | halb* | einhalb | ein halb* | eine halbe | einen halben'],
@@ -44,6 +44,7 @@ export const NAME_CONNECTORS = createPhraseSet('of | of a | of an | of the | a |
 /** Words before an amount or a name that belong in the note. */
 export const QUALIFIERS = createPhraseSet(`
   ~ | ≈ | about | approx | approximately | around | up to | at least | optional | optionally | or | plus | additional
+  another | a further | weitere
   ca | circa | zirka | etwa | ungefähr | gut | knapp | bis zu | mind | mindestens | max | maximal | je | jeweils
   evtl | evt | ev | eventuell | ggf | gegebenenfalls | oder | alternativ | außerdem | zusätzlich`);
 
@@ -65,7 +66,8 @@ export const PART_PREPOSITIONS = createPhraseSet('of | from | von | v | aus');
 /** Beginnings of names that look like a quantity. */
 export const NAMES_WITH_NUMBERS = createPhraseSet(`
   half and half | half & half | five spice | 5 spice | seven spice | 7 up | 1000 island | four cheese | 5 minuten
-  halb und halb | halb / halb | 5 gewürze | fünf gewürze | 8 kräuter | 2 in 1 | 3 in 1`);
+  halb und halb | halb / halb | 5 gewürze | fünf gewürze | 8 kräuter | 2 in 1 | 3 in 1
+  4 - pack | 6 - pack | 12 - pack | 24 - pack | six pack | 6 pack | 12 pack | 24 pack`);
 
 /** A note which says that the amount applies to each listed food: "je 1 TL Salz und Pfeffer". */
 export const DISTRIBUTIVE_NOTE = /(?:^|, )(?:je|jeweils|each)(?:,|$)/i;

@@ -74,6 +74,7 @@ export const NOTE_OPENERS = createPhraseSet(`
   as desired | at room temperature | about | approx | approximately | weighing | see | i use | i used | of choice
   of your choice | or more | or less | or so | or to taste | or as needed | or other | or any | or similar
   seeds removed | stems removed | stalks removed | skin removed | crusts removed | leaves picked | leaves only
+  with juice | with juices | with its juice | with their juice | with their juices | heaped | heaping | gehäuft
   zum | zur | für | fürs | nach | je nach | n b | n belieben | z b | zb | ca | etwa | à | á | je | evtl | eventuell | ggf
   alternativ | ersatzweise | vorzugsweise | möglichst | am besten | bei bedarf | falls | wenn | siehe | als | davon
   am stück | aus der | aus dem | a d | o ä | oder mehr | größe | in scheiben | in würfel | in würfeln | in streifen

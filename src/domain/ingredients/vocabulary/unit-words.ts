@@ -23,6 +23,7 @@ const UNIT_SPELLINGS: Partial<Record<Unit, string>> = {
     blocks | päckchen | packung | packungen | paket | pakete | päckli | packerl | päck | pckg | pkt | pk | pä | p
     schale | schalen | schälchen`,
   box: 'kästchen | karton | kartons',
+  crate: 'crate | crates | kiste | kisten | träger | harass | harasse',
   bag: 'pouch | pouches | btl | tüte | tüten | tütchen | netz | netze | sack',
   pot: 'töpfchen',
   tub: 'container | containers | be | bch',
@@ -101,7 +102,7 @@ export const UNIT_MODIFIERS = createPhraseSet(
 
 /** Words that count pieces as a unit does but have no unit of their own. They go to the note: "2 ears of corn". */
 export const PIECE_WORDS = createPhraseSet(`
-  each | portion | portions | portionen | batch | batches | recipe | nub | pod | pods
+  each | portion | portions | portionen | batch | batches | recipe | nub | pod | pods | wheel | wheels
   piece | pieces | chunk | knob | knobs | length | lengths | ear | ears | loaf | loaves | strip | strips | link | links
   stück | stückchen | stich | klecks | knolle | knollen | laib | laibe | kolben | staude | stauden | streifen | beet`);
 
@@ -115,7 +116,7 @@ export const SPOON_AND_CUP_UNITS: ReadonlySet<Unit | null> = new Set<Unit>(['tsp
 
 // prettier-ignore
 export const CONTAINER_UNITS: ReadonlySet<Unit | null> = new Set<Unit>([
-  'can', 'jar', 'bottle', 'package', 'box', 'bag', 'pot', 'tub', 'tube', 'bar', 'ball',
+  'can', 'jar', 'bottle', 'package', 'box', 'crate', 'bag', 'pot', 'tub', 'tube', 'bar', 'ball',
 ]);
 
 /** Units that after an article mean "a little" and not "one": "a pinch of salt" is never scaled. */
