@@ -40,7 +40,7 @@ function trimPunctuation(text: string): string {
 
 /** Removes Markdown emphasis and dot leaders, and splits "400-g-Dose", which would otherwise be one word. */
 function normalizeLine(line: string): string {
-  return removeListMarker(line.replace(/\*\*/g, '').replace(/\.{4,}/g, ' ')).replace(
+  return removeListMarker(line.replaceAll('**', '').replace(/\.{4,}/g, ' ')).replace(
     /(\d)[- ]?(k?g|m?l|oz)-(?=[a-z])/gi,
     '$1 $2 ',
   );

@@ -253,7 +253,7 @@ seaweed | Algen | seaweed
 bonito_flakes | Bonitoflocken | bonito flakes, katsuobushi
 
 # Pasta and noodles
-pasta* | Nudeln, Pasta, Teigwaren | pasta
+pasta* | Nudeln, Pasta, Teigwaren, Nudel | pasta
 whole_wheat_pasta | Vollkornnudeln, Vollkornpasta | whole wheat pasta, wholemeal pasta, whole grain pasta
 spelt_pasta | Dinkelnudeln | spelt pasta
 gluten_free_pasta | glutenfreie Nudeln | gluten-free pasta

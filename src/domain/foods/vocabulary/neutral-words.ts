@@ -22,7 +22,7 @@ const TEMPERATURES = `
 const PREPARATIONS = `
   chopped, diced, minced, sliced, cubed, grated, shredded, crushed, cracked, crumbled, mashed, puréed, halved, peeled,
   pitted, blanched, drained, sifted, beaten, whipped, squeezed, packed, finely, coarsely, roughly, thinly, freshly,
-  lightly, gehackt*, gewürfelt*, geschnitten*, gerieben*, geraspelt*, gehobelt*, zerstoßen*, püriert*, geschält*,
+  lightly, well, gehackt*, gewürfelt*, geschnitten*, gerieben*, geraspelt*, gehobelt*, zerstoßen*, püriert*, geschält*,
   entsteint*, blanchiert*, gesiebt*, geschlagen*, gepresst*`;
 
 const findNeutralAisles = createTermLookup<readonly Aisle[]>([

@@ -9,11 +9,19 @@ function parseTermList(list: string): string[] {
     .flatMap((term) => (term.endsWith('*') ? GERMAN_ENDINGS.map((ending) => term.slice(0, -1) + ending) : term));
 }
 
+type TermLists<T> = readonly (readonly [T, string])[];
+
+function buildIndex<T>(lists: TermLists<T>): Map<string, T> {
+  const index = new Map<string, T>();
+  for (const [value, list] of lists) parseTermList(list).forEach((term) => index.set(term, value));
+  return index;
+}
+
 /** Returns a function that finds the value of the list that holds a term. Its index is built on the first call. */
-export function createTermLookup<T>(lists: readonly (readonly [T, string])[]): (word: string) => T | undefined {
+export function createTermLookup<T>(lists: TermLists<T>): (word: string) => T | undefined {
   let index: Map<string, T> | undefined;
   return (word) => {
-    index ??= new Map(lists.flatMap(([value, list]) => parseTermList(list).map((term) => [term, value] as const)));
+    index ??= buildIndex(lists);
     return index.get(toTerm(word));
   };
 }

@@ -19,7 +19,7 @@ interface QuantityRange {
 
 /** Returns the value of `numeral`, or null unless it is positive and finite. */
 const evaluateNumeral = memoize((numeral) => {
-  const value = numericQuantity(numeral, { round: false });
+  const value = POSITIVE_INTEGER.test(numeral) ? Number(numeral) : numericQuantity(numeral, { round: false });
   return value > 0 && Number.isFinite(value) ? value : null;
 });
 

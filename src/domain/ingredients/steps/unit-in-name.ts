@@ -1,3 +1,5 @@
+import { memoize } from '@domain/foods/memoize';
+
 import type { Ingredient, Unit } from '../ingredient';
 
 /** Each pattern matches a unit inside a name. Group 1 is the part of the match that stays. */
@@ -23,9 +25,11 @@ const UNIT_PATTERNS: readonly { unit: Unit; pattern: RegExp }[] = [
 /** In "1 Zwiebel, 2 Knoblauchzehen" the unit belongs to the second food. */
 const FURTHER_FOOD = /[,+&] ?\d| (?:and|und|plus) /;
 
+const findUnitPattern = memoize((name) => UNIT_PATTERNS.find(({ pattern }) => pattern.test(name)) ?? null);
+
 /** Turns 2 "Knoblauchzehen" into 2 cloves of "Knoblauch", so that it merges with "1 Zehe Knoblauch". */
 export function extractUnitFromName(ingredient: Ingredient): Ingredient {
   if (ingredient.unit !== null || ingredient.quantity === null || FURTHER_FOOD.test(ingredient.name)) return ingredient;
-  const match = UNIT_PATTERNS.find(({ pattern }) => pattern.test(ingredient.name));
+  const match = findUnitPattern(ingredient.name);
   return match ? { ...ingredient, unit: match.unit, name: ingredient.name.replace(match.pattern, '$1') } : ingredient;
 }
