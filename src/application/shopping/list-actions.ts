@@ -20,7 +20,7 @@ export interface AdditionSummary {
 }
 
 /** Every action takes effect at once and covers only the shares that the user saw. The engine reports failed writes. */
-export function createListActions({ scope, services, sync }: WorkspaceContext, listView: ListView) {
+export function createListActions({ scope, services, sync, preferences }: WorkspaceContext, listView: ListView) {
   const { createId } = services;
   const getRows = () => listView.store.getState().rows;
 
@@ -59,7 +59,7 @@ export function createListActions({ scope, services, sync }: WorkspaceContext, l
     },
 
     addTypedItems(text: string): Result<NewShareFields[]> {
-      const shares = parseTypedShares(text);
+      const shares = parseTypedShares(text, preferences.store.getState().locale);
       if (shares.ok) void addShares(shares.value);
       return shares;
     },

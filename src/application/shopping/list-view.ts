@@ -4,8 +4,8 @@ import { createStore } from 'zustand/vanilla';
 import { indexPantryStock } from '@domain/pantry/pantry-stock';
 import { createAisleResolver } from '@domain/shopping/aisle-choice';
 import { buildSortedLayout, updatePinnedLayout, type ListLayout } from '@domain/shopping/list-layout';
-import { buildShoppingRows, type ShoppingRow } from '@domain/shopping/shopping-row';
-import { LIST_COLLECTIONS } from '@domain/sync/collections';
+import { createRowBuilder, type ListContext, type ShoppingRow } from '@domain/shopping/shopping-row';
+import type { CollectionName } from '@domain/sync/collections';
 
 import type { WorkspaceContext } from '../workspace-context';
 
@@ -42,15 +42,20 @@ export function createListView({ sync, preferences }: Pick<WorkspaceContext, 'sy
     checkedCount: 0,
     isUnsorted: false,
   }));
+  let buildRows = createRowBuilder(readListContext());
   let isPinned = false;
 
-  function refreshRows(): void {
+  function readListContext(): ListContext {
     const records = sync.getRecords();
-    const rows = buildShoppingRows(records.shopping_shares.values(), {
+    return {
       locale: preferences.store.getState().locale,
       resolveAisle: createAisleResolver(records.aisle_choices.values()),
       stock: indexPantryStock(records.pantry_items.values()),
-    });
+    };
+  }
+
+  function refreshRows(): void {
+    const rows = buildRows(sync.getRecords().shopping_shares.values());
     const previous = store.getState();
     const layout = reuseUnchangedParts(
       previous,
@@ -60,11 +65,18 @@ export function createListView({ sync, preferences }: Pick<WorkspaceContext, 'sy
     store.setState({ ...layout, rows, checkedCount, isUnsorted: hasMisplacedSlot(layout) });
   }
 
-  sync.data.subscribe(({ records }, { records: previousRecords }) => {
-    if (LIST_COLLECTIONS.some((collection) => records[collection] !== previousRecords[collection])) refreshRows();
+  function rebuildAllRows(): void {
+    buildRows = createRowBuilder(readListContext());
+    refreshRows();
+  }
+
+  sync.data.subscribe(({ records }, previous) => {
+    const hasChanged = (collection: CollectionName) => records[collection] !== previous.records[collection];
+    if (hasChanged('aisle_choices') || hasChanged('pantry_items')) rebuildAllRows();
+    else if (hasChanged('shopping_shares')) refreshRows();
   });
   const unsubscribeFromPreferences = preferences.store.subscribe(({ locale }, previous) => {
-    if (locale !== previous.locale) refreshRows();
+    if (locale !== previous.locale) rebuildAllRows();
   });
 
   return {

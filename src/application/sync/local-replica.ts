@@ -23,7 +23,7 @@ import { createDocumentView, type RecordMaps } from './document-view';
 import { createMirrorStorage, type StoredDocument } from './mirror-storage';
 import { countActions, createQueueStorage, type QueuedChange } from './queue-storage';
 import { CLOCK_TOLERANCE_MS, createServerClock, type ClockSample } from './server-clock';
-import { toWriteFailure } from '../storage/json-storage';
+import { toReadFailure, toWriteFailure } from '../storage/json-storage';
 
 const DEVICE_ID_LENGTH = 12;
 
@@ -141,7 +141,10 @@ export function createLocalReplica({ scope, storage, deviceClock, createId, repo
     if (corruptAddresses.length > 0) void enqueueMirrorWrite(() => mirrorStorage.quarantineDocuments(corruptAddresses));
   }
 
+  /** Also adopts the changes that another browser tab queued. */
   async function loadQueue(): Promise<void> {
+    // Acknowledged changes must have left the durable queue before it is read.
+    await mirrorWrites;
     const { changes, corruptEntries } = await queueStorage.loadChanges();
     changes.forEach(view.addChange);
     if (corruptEntries.length === 0) return;
@@ -185,6 +188,12 @@ export function createLocalReplica({ scope, storage, deviceClock, createId, repo
       publishState();
     },
 
+    async refreshQueue(): Promise<void> {
+      const result = await captureResult(loadQueue, toReadFailure);
+      if (result.ok) publishState();
+      else reportFailure(result.failure);
+    },
+
     /**
      * Shows `edits` at once and queues them. Invalid edits change nothing. When storage fails, that is reported and
      * the changes stay in memory, from where they can still be delivered.
@@ -204,11 +213,9 @@ export function createLocalReplica({ scope, storage, deviceClock, createId, repo
       return saved;
     },
 
-    /** Corrects the clock, adopts the changes of other browser tabs, and restamps those that lie in the future. */
+    /** Corrects the clock, and restamps the queued changes that turn out to lie in the future. */
     async prepareQueue(sample: ClockSample): Promise<void> {
       clock.calibrateOffset(sample);
-      // Acknowledged changes must have left the durable queue before it is read.
-      await mirrorWrites;
       await loadQueue();
       const latestPlausibleTime = clock.getTime() + CLOCK_TOLERANCE_MS;
       const futureChanges = view

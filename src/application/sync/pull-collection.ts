@@ -6,7 +6,7 @@ import type { DocumentPage, RemoteDatabase } from '@domain/sync/remote-database'
 import type { LocalReplica } from './local-replica';
 
 /** A write's server timestamp is taken shortly before its commit, so each pull starts this long before the cursor. */
-const CURSOR_OVERLAP_MS = 10_000;
+export const CURSOR_OVERLAP_MS = 10_000;
 
 export interface PullContext {
   replica: LocalReplica;

@@ -115,6 +115,8 @@ export function startSyncEngine(dependencies: SyncDependencies) {
 
   const unsubscribeFromConnectivity = connectivity.subscribe(() => {
     backoffFactor = 1;
+    // A browser tab that returns to the foreground shows what the other tabs queued, also while offline.
+    void replica.refreshQueue();
     reconnect();
   });
   reconnect();

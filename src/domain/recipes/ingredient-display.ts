@@ -30,14 +30,25 @@ function scaleSecondMeasure(part: string, factor: number, locale: Locale): strin
     : null;
 }
 
+/** A line without a quantity is never scaled, and the note of a container gives its size. */
+function keepsWholeNote({ quantity, unit }: Ingredient, factor: number): boolean {
+  return factor === 1 || quantity === null || CONTAINER_UNITS.has(unit);
+}
+
+/** Returns the parts of the note that stay true when `ingredient` is scaled by `factor`. */
+export function getScaleIndependentNote(ingredient: Ingredient, factor: number): string | null {
+  if (ingredient.note === null || keepsWholeNote(ingredient, factor)) return ingredient.note;
+  const noteParts = ingredient.note.split(NOTE_SEPARATOR).filter((part) => !NUMBER_PATTERN.test(part));
+  return noteParts.join(NOTE_SEPARATOR) || null;
+}
+
 /** Prepares a recipe's line for reading, scaled by `factor`. A line without a quantity stays as written. */
 export function displayIngredient(ingredient: RecipeIngredient, factor: number, locale: Locale): IngredientDisplay {
   const { quantity, unit, name, note, text } = ingredient;
   if (quantity === null) return { amount: '', name: text, note: '', needsOriginalLine: false };
 
   const amount = formatAmount(scaleIngredient(ingredient, factor), locale);
-  // The note of a container gives its size, which does not scale.
-  if (factor === 1 || CONTAINER_UNITS.has(unit)) return { amount, name, note: note ?? '', needsOriginalLine: false };
+  if (keepsWholeNote(ingredient, factor)) return { amount, name, note: note ?? '', needsOriginalLine: false };
 
   const noteParts = (note ?? '').split(NOTE_SEPARATOR).map((part) => {
     if (!NUMBER_PATTERN.test(part)) return part;

@@ -1,12 +1,14 @@
 import { groupBy } from '@core/collections';
 import { createFailure, createSuccess, type Result } from '@core/result';
 import { splitLines, truncateText } from '@core/text';
+import type { Locale } from '@domain/account/locale';
 import { identifyFood, TAP_WATER_KEY } from '@domain/foods/identify-food';
 import { getUnitGroup, sumAmounts } from '@domain/ingredients/amounts';
 import { MAX_INGREDIENT_TEXT_LENGTH, type Purchase } from '@domain/ingredients/ingredient';
 import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
-import { listPurchases } from '@domain/ingredients/purchases';
+import { listPurchases, listTypedPurchases } from '@domain/ingredients/purchases';
 import type { PantryStock } from '@domain/pantry/pantry-stock';
+import { getScaleIndependentNote } from '@domain/recipes/ingredient-display';
 import type { Recipe } from '@domain/recipes/recipe';
 
 import type { NewShareFields, ShareSource } from './share';
@@ -28,10 +30,11 @@ export function getNeedKey({ name, quantity, unit }: Purchase): string {
 
 /** Returns one share for each food and unit group of `recipe`, scaled to the addition's servings. */
 export function buildRecipeShares(recipe: ShoppableRecipe, addition: Addition, stock: PantryStock): RecipeShares {
+  const factor = addition.servings / recipe.servings;
   const purchases = recipe.ingredients.flatMap((ingredient) =>
-    listPurchases(ingredient, addition.servings / recipe.servings).map((purchase) => ({
+    listPurchases(ingredient, factor).map((purchase) => ({
       ...purchase,
-      note: ingredient.note,
+      note: getScaleIndependentNote(ingredient, factor),
       aisle: ingredient.aisle,
     })),
   );
@@ -58,7 +61,7 @@ export function buildTypedShare({ name, quantity, unit }: Purchase, note: string
 }
 
 /** Reads typed or pasted text with one item on each line. */
-export function parseTypedShares(text: string): Result<NewShareFields[]> {
+export function parseTypedShares(text: string, locale: Locale): Result<NewShareFields[]> {
   const lines = splitLines(text);
   if (lines.length > MAX_TYPED_LINE_COUNT || lines.some((line) => line.length > MAX_INGREDIENT_TEXT_LENGTH)) {
     return createFailure('text_too_long');
@@ -66,7 +69,7 @@ export function parseTypedShares(text: string): Result<NewShareFields[]> {
   const ingredients = lines.map((line) => parseIngredientLine(line));
   return createSuccess(
     ingredients.flatMap((ingredient) =>
-      listPurchases(ingredient).map((purchase) => buildTypedShare(purchase, ingredient.note)),
+      listTypedPurchases(ingredient, locale).map(({ note, ...purchase }) => buildTypedShare(purchase, note)),
     ),
   );
 }

@@ -47,6 +47,12 @@ export interface ListContext {
 
 type ShareGroup = [Share, ...Share[]];
 
+interface SortableRow {
+  row: ShoppingRow;
+  aisleIndex: number;
+  sortText: string;
+}
+
 /** Splits one food's shares by unit group. Shares without a quantity join the first group. */
 function groupByUnit(shares: ShareGroup): [unitGroup: string, shares: ShareGroup][] {
   const measuredShares = shares.filter((share) => share.quantity !== null);
@@ -94,17 +100,51 @@ function buildRow(key: string, shares: ShareGroup, { locale, resolveAisle, stock
   };
 }
 
-/** Derives the list, sorted by aisle and label. The result does not depend on the order of `shares`. */
-export function buildShoppingRows(shares: Iterable<Share>, context: ListContext): ShoppingRow[] {
-  const visibleShares = [...shares].filter(isShareVisible).sort((first, second) => compareText(first.id, second.id));
+function buildFoodRows(foodKey: string, shares: ShareGroup, context: ListContext): SortableRow[] {
+  return groupByUnit(shares).map(([unitGroup, rowShares]) => {
+    const row = buildRow(`${foodKey}/${unitGroup}`, rowShares, context);
+    return { row, aisleIndex: AISLES.indexOf(row.aisle), sortText: foldText(row.label) };
+  });
+}
 
-  return [...groupBy(visibleShares, (share) => identifyFood(share.name).key)]
-    .flatMap(([foodKey, foodShares]) =>
-      groupByUnit(foodShares).map(([unitGroup, rowShares]) => buildRow(`${foodKey}/${unitGroup}`, rowShares, context)),
-    )
-    .map((row) => ({ row, aisleIndex: AISLES.indexOf(row.aisle), sortText: foldText(row.label) }))
-    .sort((first, second) => first.aisleIndex - second.aisleIndex || compareText(first.sortText, second.sortText))
-    .map(({ row }) => row);
+function compareRows(first: SortableRow, second: SortableRow): number {
+  return (
+    first.aisleIndex - second.aisleIndex ||
+    compareText(first.sortText, second.sortText) ||
+    compareText(first.row.key, second.row.key)
+  );
+}
+
+function hasSameShares(first: readonly Share[], second: readonly Share[]): boolean {
+  return first.length === second.length && first.every((share, index) => share === second[index]);
+}
+
+/**
+ * Returns a function that derives the list, sorted by aisle and label, whatever the order of its `shares`.
+ * A food whose share objects are the same as in an earlier call keeps its row objects.
+ */
+export function createRowBuilder(context: ListContext): (shares: Iterable<Share>) => ShoppingRow[] {
+  const cache = new Map<string, { shares: ShareGroup; rows: SortableRow[] }>();
+
+  function getFoodRows([foodKey, shares]: [string, ShareGroup]): SortableRow[] {
+    shares.sort((first, second) => compareText(first.id, second.id));
+    const cached = cache.get(foodKey);
+    if (cached && hasSameShares(cached.shares, shares)) return cached.rows;
+
+    const rows = buildFoodRows(foodKey, shares, context);
+    cache.set(foodKey, { shares, rows });
+    return rows;
+  }
+
+  return (shares) =>
+    [...groupBy([...shares].filter(isShareVisible), (share) => identifyFood(share.name).key)]
+      .flatMap(getFoodRows)
+      .sort(compareRows)
+      .map(({ row }) => row);
+}
+
+export function buildShoppingRows(shares: Iterable<Share>, context: ListContext): ShoppingRow[] {
+  return createRowBuilder(context)(shares);
 }
 
 export function hasOpenRow(rows: readonly ShoppingRow[], name: string): boolean {

@@ -9,7 +9,7 @@ import { STILL_VISIBLE } from './remote-format';
 import { getNewestStampTime, type SyncedDocument } from './synced-document';
 
 /** The collections that the shopping list is derived from. */
-export const LIST_COLLECTIONS = ['shopping_shares', 'aisle_choices', 'pantry_items'] as const;
+const LIST_COLLECTIONS = ['shopping_shares', 'aisle_choices', 'pantry_items'] as const;
 
 /**
  * The order of loading, pulling and pushing. The list never waits for the recipes, and a plan entry's

@@ -41,6 +41,9 @@ export function createFakeNetwork() {
     waitForLatency: () => waitForDelay(oneWayLatencyMs),
     watchMode: (listener: () => void) => addListener(modeListeners, listener),
 
+    /** Notifies the app as its return to the foreground does. */
+    reportForeground: () => connectivityListeners.forEach((listener) => listener()),
+
     setLatency(latencyMs: number): void {
       oneWayLatencyMs = latencyMs;
     },

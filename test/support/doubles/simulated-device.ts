@@ -1,8 +1,7 @@
-import { jest } from '@jest/globals';
-
 import { createApplication } from '@application/application';
 import type { Workspace } from '@application/workspace';
 import type { FailureCode } from '@core/failure';
+import type { AppServices } from '@domain/app-services';
 import { identifyFood } from '@domain/foods/identify-food';
 import { formatAmount } from '@domain/ingredients/format-amount';
 import type { Amount } from '@domain/ingredients/ingredient';
@@ -27,6 +26,8 @@ export interface DeviceOptions {
   storage?: MemoryStorage;
   clockSkewMs?: number;
   networkMode?: NetworkMode;
+  /** Replaces the doubles and stubs of the same name. */
+  services?: Partial<AppServices>;
 }
 
 export type SimulatedDevice = Awaited<ReturnType<typeof startSimulatedDevice>>;
@@ -62,6 +63,7 @@ export async function startSimulatedDevice(backend: SimulatedBackend, userId: st
       deviceLocale: 'en',
       createId: backend.createId,
       openRemoteDatabase: (scope) => (serverConnection = connectToServer(backend.server, network, scope)),
+      ...options.services,
     });
     application.backgroundFailures.subscribe(({ latest }) => latest && failureCodes.push(latest.code));
     void application.start();

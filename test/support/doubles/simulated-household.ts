@@ -1,4 +1,3 @@
-import { jest } from '@jest/globals';
 import { createStore } from 'zustand/vanilla';
 
 import { groupIngredientLines } from '@domain/ingredients/headings';

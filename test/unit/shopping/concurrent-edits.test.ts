@@ -1,5 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
-
 import { advanceTime } from '../../support/doubles/simulated-device';
 import { DEVICE_NAMES, MINUTE_MS, startSimulatedHousehold } from '../../support/doubles/simulated-household';
 

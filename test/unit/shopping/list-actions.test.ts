@@ -1,5 +1,3 @@
-import { expect, test } from '@jest/globals';
-
 import { advanceTime } from '../../support/doubles/simulated-device';
 import { startSimulatedHousehold } from '../../support/doubles/simulated-household';
 
@@ -41,6 +39,24 @@ test('each tap toggles a row that the pantry checked', async () => {
     await deviceA.tapRows('rice');
     expect(household.formatSharedRows()).toEqual([expectedRow]);
   }
+});
+
+test.each([
+  { line: '2 onions (about 150 g), diced', servings: 2, expectedNote: 'about 150 g, diced' },
+  { line: '2 onions (about 150 g), diced', servings: 5, expectedNote: 'diced' },
+  { line: '1 can tomatoes (400 g)', servings: 4, expectedNote: '400 g' },
+])('"$line" for 2 servings has the note "$expectedNote" at $servings', async ({ line, servings, expectedNote }) => {
+  const { deviceA, ...household } = await startSimulatedHousehold();
+
+  await deviceA.workspace.listActions.addRecipe(await household.seedRecipe('Soup', [line]), servings);
+
+  expect(deviceA.getRows()).toMatchObject([{ shares: [{ note: expectedNote }] }]);
+});
+
+test('a typed name that says more than its label is kept in the note', async () => {
+  const { deviceA } = await startSimulatedHousehold('6 Bio-Eier');
+
+  expect(deviceA.getRow('eggs').shares).toMatchObject([{ quantity: 6, note: 'Bio-Eier' }]);
 });
 
 test('tap water is left off the list and reported', async () => {

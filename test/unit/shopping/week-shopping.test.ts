@@ -1,5 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
-
 import { unwrapResult } from '@core/result';
 import { listWeekDays } from '@domain/planning/week';
 

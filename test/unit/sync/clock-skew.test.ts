@@ -1,5 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
-
 import { advanceTime, type SimulatedDevice } from '../../support/doubles/simulated-device';
 import { HOUR_MS, MINUTE_MS, startSimulatedHousehold } from '../../support/doubles/simulated-household';
 

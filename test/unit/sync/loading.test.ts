@@ -1,5 +1,3 @@
-import { expect, test } from '@jest/globals';
-
 import { advanceTime } from '../../support/doubles/simulated-device';
 import { DAY_MS, skipTime, startSimulatedHousehold } from '../../support/doubles/simulated-household';
 

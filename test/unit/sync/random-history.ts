@@ -8,6 +8,7 @@ import { advanceTime, type SimulatedDevice } from '../../support/doubles/simulat
 import { HOUR_MS, MINUTE_MS, startSimulatedHousehold } from '../../support/doubles/simulated-household';
 
 const DEVICE_COUNT = 5;
+const DELIVERY_TIMEOUT_MS = 10 * MINUTE_MS;
 const MEAL_DATE = '2027-01-04';
 const FOOD_NAMES = ['onions', 'carrots', 'apples', 'eggs'];
 
@@ -146,6 +147,9 @@ export async function runHistory(steps: Step[]) {
     device.serverConnection.clearCommitFaults();
     await device.setNetworkMode('online');
   }
-  await advanceTime(10 * MINUTE_MS);
+  const deadline = Date.now() + DELIVERY_TIMEOUT_MS;
+  while (Date.now() < deadline && devices.some((device) => device.getPendingCount() > 0)) await advanceTime(10_000);
+  // Covers a handshake and the delayed snapshots of both pull stages.
+  await advanceTime(2 * MINUTE_MS);
   return { devices, shareLogs, newDevice: await household.startDevice('a') };
 }

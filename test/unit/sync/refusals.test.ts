@@ -1,5 +1,3 @@
-import { expect, test } from '@jest/globals';
-
 import { advanceTime, type SimulatedDevice } from '../../support/doubles/simulated-device';
 import { startSimulatedHousehold } from '../../support/doubles/simulated-household';
 

@@ -1,5 +1,3 @@
-import { describe, expect, jest, test } from '@jest/globals';
-
 import { advanceTime, type SimulatedDevice } from '../../support/doubles/simulated-device';
 import { HOUSEHOLD_ID, MINUTE_MS, startSimulatedHousehold } from '../../support/doubles/simulated-household';
 

@@ -1,5 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
-
 import { advanceTime, type SimulatedDevice } from '../../support/doubles/simulated-device';
 import { MINUTE_MS, startSimulatedHousehold } from '../../support/doubles/simulated-household';
 
@@ -126,6 +124,18 @@ describe('when two tabs share one storage', () => {
 
     expect(firstTab.formatRows()).toEqual(['[x] milk', '[x] rice']);
     expect(firstTab.getPendingCount()).toBe(2);
+  });
+
+  test('one shows the offline changes of the other when it returns to the foreground', async () => {
+    const { deviceA: firstTab, ...household } = await startSimulatedHousehold('milk');
+    await firstTab.setNetworkMode('offline');
+    const secondTab = await household.startDevice('a', { storage: firstTab.storage, networkMode: 'offline' });
+    await secondTab.tapRows('milk');
+
+    firstTab.network.reportForeground();
+    await advanceTime();
+
+    expect(firstTab.formatRows()).toEqual(['[x] milk']);
   });
 
   test('one delivers the changes of the other, and they count once', async () => {

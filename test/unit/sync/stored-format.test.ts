@@ -1,5 +1,3 @@
-import { expect, test } from '@jest/globals';
-
 import { prepareStorage } from '@application/storage/storage-format';
 import { fromRemoteData, toRemoteData } from '@domain/sync/remote-format';
 
