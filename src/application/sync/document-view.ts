@@ -16,7 +16,7 @@ import type { QueuedChange } from './queue-storage';
 export type RecordMaps = { [Name in CollectionName]: ReadonlyMap<string, RecordTypes[Name]> };
 type MutableRecordMaps = { [Name in CollectionName]: Map<string, RecordTypes[Name]> };
 
-export function createRecordMaps(): MutableRecordMaps {
+function createRecordMaps(): MutableRecordMaps {
   return {
     aisle_choices: new Map(),
     pantry_items: new Map(),

@@ -12,14 +12,12 @@ import { createMemoryServer } from './memory-server';
 import { advanceTime, startSimulatedDevice, type DeviceOptions, type SimulatedBackend } from './simulated-device';
 
 export const HOUSEHOLD_ID = 'home';
-export const START_TIME = Date.UTC(2027, 0, 4, 9);
+const START_TIME = Date.UTC(2027, 0, 4, 9);
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 export const DEVICE_NAMES = ['deviceA', 'deviceB'] as const;
-
-export type SimulatedHousehold = Awaited<ReturnType<typeof startSimulatedHousehold>>;
 
 /** Resets Jest's fake timers and starts the devices of the members `a` and `b`, with `lines` on their list. */
 export async function startSimulatedHousehold(...lines: string[]) {
