@@ -74,7 +74,7 @@ service cloud.firestore {
     function isOptionalUnit(value) {
       return value == null || value in [
         'g', 'kg', 'ml', 'cl', 'dl', 'l', 'tsp', 'tbsp', 'cup', 'oz', 'fl_oz', 'lb', 'pint', 'quart', 'gallon',
-        'clove', 'can', 'jar', 'bottle', 'package', 'box', 'bag', 'pot', 'tub', 'tube', 'cube', 'bar',
+        'clove', 'can', 'jar', 'bottle', 'package', 'box', 'crate', 'bag', 'pot', 'tub', 'tube', 'cube', 'bar',
         'pinch', 'knife_tip', 'dash', 'drop', 'splash',
         'bunch', 'handful', 'sprig', 'slice', 'head', 'stalk', 'stick', 'sheet', 'ball', 'roll', 'thumb', 'cm', 'inch'
       ];

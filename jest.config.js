@@ -27,7 +27,6 @@ const UNCOMPILED_PACKAGES = [
   '@?expo',
   '@react-navigation',
   'standard-navigation',
-  '@shopify',
   'lucide',
   '@?firebase',
 ];

@@ -50,7 +50,7 @@ export async function seedRecipes(householdId: string, outlines: RecipeOutline[]
 }
 
 export async function seedListItems(householdId: string, lines: string[]): Promise<void> {
-  const shares = lines.flatMap((line) => unwrapResult(parseTypedShares(line)));
+  const shares = lines.flatMap((line) => unwrapResult(parseTypedShares(line, 'en')));
   await seedDocuments(
     householdId,
     shares.map((share) => buildShareEdit(randomUUID(), share)),

@@ -7,11 +7,11 @@ import { buildShareEdit } from '@domain/shopping/share-edits';
 
 import type { WorkspaceContext } from '../workspace-context';
 
-export function createPantry({ sync, services }: WorkspaceContext) {
+export function createPantry({ sync, services, preferences }: WorkspaceContext) {
   return {
     /** Puts each line of `text` in stock. */
     addTypedItems(text: string): Result<NewShareFields[]> {
-      const purchases = parseTypedShares(text);
+      const purchases = parseTypedShares(text, preferences.store.getState().locale);
       if (purchases.ok) {
         const items = [...sync.getRecords().pantry_items.values()];
         void sync.applyEdits(purchases.value.map((purchase) => buildStockEdit(items, purchase)));

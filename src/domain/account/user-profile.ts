@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { LOCALES } from './locale';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
-export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 export const MIN_PASSWORD_LENGTH = 8;

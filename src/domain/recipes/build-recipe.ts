@@ -10,7 +10,7 @@ import { normalizeTags } from './tags';
 export const DEFAULT_SERVINGS = 4;
 
 export function buildIngredient({ text, group, aisle }: DraftIngredient): RecipeIngredient {
-  return { ...parseIngredientLine(text), text, group, aisle: aisle ?? null };
+  return { text, group, aisle: aisle ?? null, ...parseIngredientLine(text) };
 }
 
 /** A recipe needs a title and at least one ingredient or step. */

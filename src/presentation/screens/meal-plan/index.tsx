@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { groupBy } from '@core/collections';
 import type { PlanEntry } from '@domain/planning/plan-entry';
 import { listWeekDays, type CalendarDay } from '@domain/planning/week';
-import { useToday } from '@presentation/base/hooks/use-today';
+import { useCurrentDay } from '@presentation/base/hooks/use-current-day';
 import { useIsComplete, useRecords } from '@presentation/base/hooks/use-workspace';
 import { TabScreen } from '@presentation/base/widgets/layout/tab-screen';
 import { MealSheet } from '@presentation/base/widgets/planning/meal-sheet';
@@ -18,7 +18,7 @@ export function MealPlanScreen() {
   const { translate } = useTranslator();
   const entries = useRecords('plan_entries');
   const isComplete = useIsComplete('plan_entries', 'recipes', 'shopping_shares', 'pantry_items');
-  const today = useToday();
+  const today = useCurrentDay();
   const [chosenDay, setChosenDay] = useState<CalendarDay | null>(null);
   const [editedMeal, setEditedMeal] = useState<Partial<PlanEntry> | null>(null);
 

@@ -7,6 +7,12 @@ import { createStyleHook } from '../../theme/use-palette';
 import { Touchable } from '../buttons/touchable';
 import { CheckMark } from '../inputs/check-mark';
 
+/** The surface of one row in a list. */
+export function RowSurface({ isDimmed, children }: PropsWithChildren<{ isDimmed?: boolean }>) {
+  const styles = useStyles();
+  return <View style={[styles.row, isDimmed && styles.dimmedRow]}>{children}</View>;
+}
+
 interface CheckRowProps extends PropsWithChildren {
   isChecked: boolean;
   onToggle(): void;
@@ -28,7 +34,7 @@ export function CheckRow({
 }: CheckRowProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.row, isDimmed && styles.dimmedRow]}>
+    <RowSurface isDimmed={isDimmed}>
       <Touchable
         role="checkbox"
         aria-checked={isChecked}
@@ -41,7 +47,7 @@ export function CheckRow({
         <View style={layout.fill}>{children}</View>
       </Touchable>
       {accessory}
-    </View>
+    </RowSurface>
   );
 }
 

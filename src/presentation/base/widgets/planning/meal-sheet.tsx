@@ -10,16 +10,14 @@ import { useTranslator } from '@presentation/i18n/use-translator';
 
 import { RecipePicker } from './recipe-picker';
 import { WeekSwitcher } from './week-switcher';
-import { Button } from '../buttons/button';
-import { Card, InfoRow } from '../layout/card';
-import { ChoiceGroup } from '../inputs/chip';
-
-import { ServingsControl } from '../inputs/servings-control';
-import { Sheet } from '../sheets/sheet';
-
-import { showToast } from '../feedback/toast';
+import { useCurrentDay } from '../../hooks/use-current-day';
 import { useRecords, useWorkspace } from '../../hooks/use-workspace';
-import { useToday } from '../../hooks/use-today';
+import { Button } from '../buttons/button';
+import { showToast } from '../feedback/toast';
+import { ChoiceGroup } from '../inputs/chip';
+import { ServingsControl } from '../inputs/servings-control';
+import { Card, InfoRow } from '../layout/card';
+import { Sheet } from '../sheets/sheet';
 
 interface MealSheetProps {
   /** With an `id`, the sheet changes that entry. Without a recipe, it starts with the recipe picker. */
@@ -31,7 +29,7 @@ export function MealSheet({ initialMeal, onClose }: MealSheetProps) {
   const { mealPlan } = useWorkspace();
   const { translate, locale } = useTranslator();
   const recipes = useRecords('recipes');
-  const today = useToday();
+  const today = useCurrentDay();
   const [recipeId, setRecipeId] = useState(initialMeal.recipe_id);
   const [servings, setServings] = useState(initialMeal.servings);
   const [date, setDate] = useState(initialMeal.date ?? today);

@@ -4,7 +4,7 @@ import { listWeekDays, shiftByWeeks, type CalendarDay } from '@domain/planning/w
 import { formatDay } from '@presentation/i18n/formats';
 import { useTranslator } from '@presentation/i18n/use-translator';
 
-import { useToday } from '../../hooks/use-today';
+import { useCurrentDay } from '../../hooks/use-current-day';
 import { layout } from '../../theme/layout';
 import { IconButton } from '../buttons/button';
 import { AppText } from '../text/app-text';
@@ -13,7 +13,7 @@ import { AppText } from '../text/app-text';
 export function WeekSwitcher({ day, onChange }: { day: CalendarDay; onChange(day: CalendarDay): void }) {
   const { translate, locale } = useTranslator();
   const days = listWeekDays(day);
-  const isCurrentWeek = days.includes(useToday());
+  const isCurrentWeek = days.includes(useCurrentDay());
   const range = [days[0], days.at(-1)].map((boundary) => formatDay(boundary ?? day, locale, 'date')).join(' – ');
 
   return (

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
-import { View } from 'react-native';
-
-import { useAsyncAction } from '@presentation/base/hooks/use-async-action';
 import { useCallback, useState } from 'react';
+import { FlatList, View } from 'react-native';
+
 import type { PreviewEntry } from '@domain/capture/import-job';
+import { useAsyncAction } from '@presentation/base/hooks/use-async-action';
 import { useQuery } from '@presentation/base/hooks/use-query';
 import { useWorkspace } from '@presentation/base/hooks/use-workspace';
 import { columns, layout } from '@presentation/base/theme/layout';
@@ -58,7 +57,8 @@ function PreviewList({ jobId, entries }: { jobId: string; entries: PreviewEntry[
             style={layout.fill}
           />
         </View>
-        <FlashList
+        <FlatList
+          windowSize={5}
           data={entries}
           extraData={selectedIndexes}
           keyExtractor={(entry) => String(entry.index)}

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { useStore } from 'zustand';
 
@@ -6,10 +6,10 @@ import { formatAmount } from '@domain/ingredients/format-amount';
 import { hasOpenRow } from '@domain/shopping/shopping-row';
 import { useWorkspace } from '@presentation/base/hooks/use-workspace';
 import { layout } from '@presentation/base/theme/layout';
-import { minHeight, radius, space } from '@presentation/base/theme/tokens';
-import { createStyleHook } from '@presentation/base/theme/use-palette';
+import { minHeight, space } from '@presentation/base/theme/tokens';
 import { IconButton } from '@presentation/base/widgets/buttons/button';
 import { Touchable } from '@presentation/base/widgets/buttons/touchable';
+import { RowSurface } from '@presentation/base/widgets/layout/check-row';
 import { AppText } from '@presentation/base/widgets/text/app-text';
 import { joinParts } from '@presentation/i18n/formats';
 import { useTranslator } from '@presentation/i18n/use-translator';
@@ -17,14 +17,13 @@ import { useTranslator } from '@presentation/i18n/use-translator';
 import type { PantryListItem } from '../hooks/use-pantry-sections';
 
 export function PantryRow({ item, onEdit }: { item: PantryListItem; onEdit(): void }) {
-  const styles = useStyles();
   const { pantry, listView } = useWorkspace();
   const { translate, locale } = useTranslator();
   const name = item.label;
   const isOnList = useStore(listView.store, ({ rows }) => !item.in_stock && hasOpenRow(rows, item.name));
 
   return (
-    <View style={styles.row}>
+    <RowSurface>
       <Touchable onPress={onEdit} style={[layout.fill, styles.text]}>
         <AppText variant="large">{name}</AppText>
         <AppText variant="caption" tone="muted">
@@ -50,18 +49,11 @@ export function PantryRow({ item, onEdit }: { item: PantryListItem; onEdit(): vo
         style={styles.stockSwitch}
       />
       <IconButton icon="more" label={translate('common.optionsFor', { name })} onPress={onEdit} />
-    </View>
+    </RowSurface>
   );
 }
 
-const useStyles = createStyleHook((palette) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginBottom: space.xs,
-    borderRadius: radius.control,
-    backgroundColor: palette.surface,
-  },
+const styles = StyleSheet.create({
   text: {
     minHeight: minHeight.listRow,
     justifyContent: 'center',
@@ -69,4 +61,4 @@ const useStyles = createStyleHook((palette) => ({
     paddingVertical: space.sm,
   },
   stockSwitch: { alignSelf: 'center', marginLeft: space.md },
-}));
+});

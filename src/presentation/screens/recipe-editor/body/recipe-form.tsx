@@ -7,35 +7,26 @@ import type { CapturedDraft } from '@application/capture/recipe-capture';
 import type { EditorPhoto } from '@application/recipes/recipe-collection';
 import type { Recipe } from '@domain/recipes/recipe';
 import { recipeFormSchema, toRecipeFormValues } from '@domain/recipes/recipe-form';
+import { useAsyncAction } from '@presentation/base/hooks/use-async-action';
+import { useWorkspace } from '@presentation/base/hooks/use-workspace';
 import { layout } from '@presentation/base/theme/layout';
+import { useIsWideLayout } from '@presentation/base/theme/use-palette';
 import { Button, IconButton } from '@presentation/base/widgets/buttons/button';
-import { BasicFields } from './basic-fields';
-
-import { DetailFields } from './detail-fields';
-import { DraftWarnings } from './draft-warnings';
-
 import { FailureNotice } from '@presentation/base/widgets/feedback/notice';
 import { FieldError } from '@presentation/base/widgets/inputs/text-field';
+import { ScrollBody, StackScreen } from '@presentation/base/widgets/layout/stack-screen';
+import { QuestionSheet } from '@presentation/base/widgets/sheets/question-sheet';
+import { useTranslator } from '@presentation/i18n/use-translator';
 
+import { BasicFields } from './basic-fields';
+import { DetailFields } from './detail-fields';
+import { DraftWarnings } from './draft-warnings';
 import { IngredientFields } from './ingredient-fields';
 import { PhotoField } from './photo-field';
-
-import { QuestionSheet } from '@presentation/base/widgets/sheets/question-sheet';
-
 import { ScannedPages } from './scanned-pages';
-
-import { ScrollBody, StackScreen } from '@presentation/base/widgets/layout/stack-screen';
-
 import { StepFields } from './step-fields';
 import { TagFields } from './tag-fields';
-
-import { useAsyncAction } from '@presentation/base/hooks/use-async-action';
-import { useIsWideLayout } from '@presentation/base/theme/use-palette';
-
-import { useLeaveGuard } from '../hooks/use-leave-guard';
-
-import { useTranslator } from '@presentation/i18n/use-translator';
-import { useWorkspace } from '@presentation/base/hooks/use-workspace';
+import { useDiscardPrompt } from '../hooks/use-discard-prompt';
 
 interface RecipeFormProps {
   /** The recipe to edit, or null to create one from `capturedDraft`. */
@@ -68,13 +59,13 @@ export function RecipeForm({ baseline, capturedDraft, onSaved }: RecipeFormProps
     defaultValues: initial.values,
   });
   const isCaptured = capturedDraft.sourceKind !== 'manual';
-  const leaveGuard = useLeaveGuard(formState.isDirty || photo !== initial.photo || isCaptured);
+  const discardPrompt = useDiscardPrompt(formState.isDirty || photo !== initial.photo || isCaptured);
 
   const submitForm = handleSubmit(async (content) => {
     const sourceKind = baseline?.source_kind ?? capturedDraft.sourceKind;
     const result = await runAction(() => recipes.saveRecipe({ id: initial.id, baseline, content, sourceKind, photo }));
     if (!result.ok) return;
-    leaveGuard.disableGuard();
+    discardPrompt.disablePrompt();
     onSaved(initial.id);
   });
 
@@ -116,14 +107,14 @@ export function RecipeForm({ baseline, capturedDraft, onSaved }: RecipeFormProps
         </View>
       </View>
 
-      {leaveGuard.isAsking && (
+      {discardPrompt.isOpen && (
         <QuestionSheet
           isDestructive
           title={translate('editor.discardTitle')}
           message={translate('editor.discardMessage')}
           confirmLabel={translate('editor.discard')}
-          onConfirm={leaveGuard.confirmLeaving}
-          onClose={leaveGuard.cancelLeaving}
+          onConfirm={discardPrompt.confirmLeaving}
+          onClose={discardPrompt.cancelLeaving}
         />
       )}
     </StackScreen>

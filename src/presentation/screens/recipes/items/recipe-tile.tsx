@@ -13,7 +13,6 @@ import { Pill } from '@presentation/base/widgets/text/pill';
 import { formatDuration } from '@presentation/i18n/formats';
 import { useTranslator } from '@presentation/i18n/use-translator';
 
-export const TILE_MARGIN = space.md / 2;
 const SHOWN_TAG_COUNT = 2;
 
 export const RecipeTile = memo(function RecipeTile({ recipe }: { recipe: Recipe }) {
@@ -56,7 +55,7 @@ export const RecipeTile = memo(function RecipeTile({ recipe }: { recipe: Recipe 
 });
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, margin: TILE_MARGIN, borderRadius: radius.card },
+  tile: { flexGrow: 1, borderRadius: radius.card },
   card: { flexGrow: 1 },
   text: { gap: space.sm, padding: space.md },
   title: { fontFamily: fontFamily.heading, lineHeight: 20 },

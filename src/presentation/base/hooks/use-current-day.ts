@@ -9,6 +9,6 @@ function subscribeToForeground(listener: () => void) {
 }
 
 /** Returns the local calendar day, and renders again when the app comes back on a later one. */
-export function useToday(): CalendarDay {
+export function useCurrentDay(): CalendarDay {
   return useSyncExternalStore(subscribeToForeground, () => toCalendarDay(new Date()));
 }

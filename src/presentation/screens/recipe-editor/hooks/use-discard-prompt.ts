@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { createSuccess, type Result } from '@core/result';
 
 /** Holds back any navigation away from the screen while `hasUnsavedChanges`, until the user has decided. */
-export function useLeaveGuard(hasUnsavedChanges: boolean) {
+export function useDiscardPrompt(hasUnsavedChanges: boolean) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isDisabledRef = useRef(false);
@@ -24,13 +24,13 @@ export function useLeaveGuard(hasUnsavedChanges: boolean) {
   }, [hasUnsavedChanges]);
 
   return {
-    isAsking: blockedAction !== null,
+    isOpen: blockedAction !== null,
     cancelLeaving: () => setBlockedAction(null),
     async confirmLeaving(): Promise<Result> {
       if (blockedAction) navigation.dispatch(blockedAction);
       return createSuccess(undefined);
     },
-    disableGuard(): void {
+    disablePrompt(): void {
       isDisabledRef.current = true;
     },
   };
