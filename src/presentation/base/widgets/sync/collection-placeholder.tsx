@@ -8,7 +8,7 @@ import { Button } from '../buttons/button';
 import { Skeleton } from '../feedback/skeleton';
 import { StatusMessage } from '../feedback/status-message';
 
-/** Stands in for a collection that is not complete on this device, so that it is never mistaken for an empty one. */
+/** Replaces a collection that is not complete on this device, so that it is never mistaken for an empty one. */
 export function CollectionPlaceholder({ column }: { column: ColumnName }) {
   const { sync } = useWorkspace();
   const { translate } = useTranslator();

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -57,7 +57,14 @@ function useSyncStatus(): { icon: IconName; text: string } | null {
   return { icon: isUnreachable ? 'offline' : 'sync', text };
 }
 
-function BannerLine({ column, icon, text }: { column: ColumnName; icon?: IconName; text?: string }) {
+interface BannerLineProps {
+  column: ColumnName;
+  icon?: IconName;
+  text?: string;
+}
+
+/** Memoized, because each online tap changes the queue's length twice and the line not at all. */
+const BannerLine = memo(function BannerLine({ column, icon, text }: BannerLineProps) {
   const styles = useStyles();
   return (
     <View style={icon && styles.alertBackground}>
@@ -75,7 +82,7 @@ function BannerLine({ column, icon, text }: { column: ColumnName; icon?: IconNam
       </View>
     </View>
   );
-}
+});
 
 /** The strip at the top of each tab. It shows the household's name when all is synced, so it never moves the content. */
 export function SyncBanner({ column }: { column: ColumnName }) {
