@@ -45,7 +45,7 @@ export function createApplication(services: AppServices) {
     connectivity: services.connectivity,
     imageSource: services.imageSource,
     account: createAccountActions(services, preferences, pendingSteps),
-    membership: createMembershipActions(services, pendingSteps),
+    membership: createMembershipActions(services, pendingSteps, session.reloadProfile),
 
     /** Restores the stored state, once: Android can mount the app again in the same runtime. It needs no network. */
     start: () => (startup ??= restoreState()),

@@ -1,6 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { TRANSLATORS } from '@presentation/i18n/translator';
+
 import { expect, test } from './support/fixtures';
 import { tourCapture, tourHousehold, tourOnboarding } from './support/screen-tour';
 

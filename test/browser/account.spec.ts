@@ -24,8 +24,8 @@ test('the first link sign-in ends the other sessions and offers a new password a
   const { owner } = await createTwoMemberHousehold();
   const [passwordPage, page] = await Promise.all([openPhone(owner), openPhone()]);
   await page.goto('/sign-in');
-  await getButton(page, 'Forgot your password?').click();
   await getField(page, 'E-mail').fill(owner.email);
+  await getButton(page, 'Forgot your password?').click();
   await getButton(page, 'Send link').click();
   await getText(page, 'Check your inbox').waitFor();
 

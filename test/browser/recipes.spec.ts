@@ -84,7 +84,9 @@ test('the editor names what is missing and asks before it discards input', async
   await expect(getText(page, 'Enter 1 to 120 characters.')).toBeVisible();
   await getField(page, 'Title').fill('Soup');
   await getButton(page, 'Save').click();
-  await expect(getText(page, 'Add at least one ingredient or one step.')).toBeVisible();
+  await expect(getText(page, 'Add at least one ingredient or one step.')).toBeInViewport();
+  await getField(page, 'Step 1').fill('Boil.');
+  await expect(page.getByRole('alert')).toBeHidden();
 
   await getButton(page, 'Back').click();
   await getSheetButton(page, 'Cancel').click();
@@ -134,4 +136,28 @@ test('a deleted recipe leaves its list items and a note in the plan', async ({ o
   await expect(page.getByRole('checkbox', { name: 'Cooked: Recipe deleted' })).toBeVisible();
   await openTab(page, 'List');
   await expect(getRow(page, '2 leeks')).toContainText('Leek soup');
+});
+
+test('lines pasted between stored ones show their own reading', async ({ openPhone }) => {
+  const { householdId, owner } = await createTestHousehold();
+  const [recipeId] = await seedRecipes(householdId, [{ title: 'Cake', lines: ['flour', '2 eggs', '100 g sugar'] }]);
+  const page = await openPhone(owner);
+  await page.goto(`/editor?recipeId=${recipeId}`);
+
+  await getField(page, 'Ingredient 1').fill('flour\nTopping:\n5 plums');
+
+  const readings = page.getByRole('button', { name: 'Correct how this is read' });
+  await expect(readings).toHaveText([/flour/, /plums/, /eggs/, /sugar/]);
+});
+
+test('a double tap adds a recipe to the list once', async ({ openPhone }) => {
+  const { householdId, owner } = await createTestHousehold();
+  await seedRecipes(householdId, [{ title: 'Pilaf', lines: ['300 g rice'] }]);
+  const page = await openPhone(owner);
+  await page.getByRole('link', { name: 'Pilaf' }).press('Enter');
+
+  await getButton(page, 'Add to shopping list').dblclick();
+  await getButton(page, 'View').click();
+
+  await expect(page.getByTestId('row-title')).toHaveText(['300 g rice']);
 });

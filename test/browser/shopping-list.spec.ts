@@ -124,6 +124,6 @@ test("neither a check, the banner nor a partner's change moves a row", async ({ 
   await expect(getBanner(page)).toContainText('Offline');
 
   expect(await getRow(page, 'milk').boundingBox()).toEqual(initialBox);
-  await getButton(page, '2 new items · Sort in').click();
+  await getButton(page, '2 new items · Sort into aisles').click();
   await expect(page.getByTestId('row-title')).toHaveText(['apples', 'bananas', 'milk']);
 });

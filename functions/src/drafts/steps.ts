@@ -1,14 +1,11 @@
 import { foldText } from '@core/text';
+import { removeStepNumbers, STEP_MARKER } from '@domain/recipes/step-numbers';
 
 import { convertHtmlToLines, convertHtmlToText } from './html-text';
 import { getFirstText, isJsonObject, listValues, MAX_JSON_DEPTH, type JsonObject } from './json-values';
 import { classifySectionLabel } from './section-labels';
 
 const MAX_HEADING_LENGTH = 60;
-/** Matches "Step 1:", "Schritt 1 von 4", "1. Schritt", "1.", "1)", "1 –" and bullets. */
-const STEP_MARKER =
-  /^(?:(?:step|schritt) ?\d{1,2}(?: ?(?:of|von|\/) ?\d{1,2})?\b ?[.:)|–-]?|\d{1,2}\.? schritt\b:?|\d{1,2}(?:\.\)?|\)|:?$| ?[–-] )(?!\d)|[•*–-] ) ?/i;
-const BARE_STEP_NUMBER = /^\d+(?= ?\p{Lu})/u;
 const STEP_NUMBER_SUFFIX = /(?:step|schritt)[ _-]?\d+$/i;
 const INLINE_STEP_NUMBER = /(?<=[.!?)]) ?(?<!\d\.)(?=\d{1,2}[.)] ?\p{Lu})/u;
 /** What remains of a paragraph break when a site removes the tags from its steps: "…until soft.Add the rice". */
@@ -52,13 +49,6 @@ function listEntries(value: unknown, isWholeMethod: boolean, depth: number): str
     if (typeof item !== 'string') return [];
     return isOnlyItem ? splitMethod(convertHtmlToLines(item)) : convertHtmlToText(item);
   });
-}
-
-/** A number without punctuation may be a quantity, so it is removed only if the numbers count all the entries. */
-function removeStepNumbers(entries: string[]): string[] {
-  const isCounted =
-    entries.length > 1 && entries.every((entry, index) => Number(BARE_STEP_NUMBER.exec(entry)?.[0]) === index + 1);
-  return entries.map((entry) => entry.replace(isCounted ? BARE_STEP_NUMBER : STEP_MARKER, '').trim());
 }
 
 /** Marks `text` so that `assembleSteps` reads it as the heading of the next step. */

@@ -60,8 +60,10 @@ export function createSession(dependencies: Omit<WorkspaceContext, 'sync' | 'sco
     if (state.status === 'ready' && state.workspace.scope.householdId === householdId) return;
 
     if (state.status === 'ready') await exitHousehold({ status: 'loading_profile', user });
-    enterHousehold(user, householdId);
-    await writeJson(storage, SESSION_KEY, { user, household_id: householdId });
+    // Stored first, so that a household that has been shown also opens after a restart. A failed write is reported.
+    await writeJson(storage, SESSION_KEY, { user, household_id: householdId }).finally(() =>
+      enterHousehold(user, householdId),
+    );
   }
 
   async function applyUser(user: AuthUser | null): Promise<void> {
@@ -88,9 +90,13 @@ export function createSession(dependencies: Omit<WorkspaceContext, 'sync' | 'sco
       auth.watchUser((user) => enqueueTransition(() => applyUser(user)));
     },
 
-    reloadProfile(): void {
-      const state = store.getState();
-      if (state.status === 'loading_profile') enqueueTransition(() => applyUser(state.user));
+    /** Replaces the profile's listener, which can be in backoff, with one that reads from the server at once. */
+    reloadProfile(): Promise<void> {
+      enqueueTransition(async () => {
+        const state = store.getState();
+        if ('user' in state) await applyUser(state.user);
+      });
+      return transitions;
     },
   };
 }

@@ -27,7 +27,7 @@ export function startBulkImport({ scope: { householdId }, services }: WorkspaceC
 
   const closeJob = (jobId: string) => serverApi.callFunction('closeBulkJob', { job_id: jobId });
 
-  function resumeDeadRun(): void {
+  function resumeExpiredJob(): void {
     const { job } = store.getState();
     if (job && hasExpiredLease(job, deviceClock.getWallTime())) {
       void serverApi.callFunction('parseBulk', { job_id: job.job_id });
@@ -47,6 +47,8 @@ export function startBulkImport({ scope: { householdId }, services }: WorkspaceC
 
     const path = buildMediaPath({ householdId, kind: 'bulk', id: jobId });
     const upload = await mediaStore.put(path, file, { onProgress, signal: uploadController.signal });
+    // The rules refuse further chunks once another member has cancelled the job.
+    if (!upload.ok && upload.failure.code === 'forbidden') return createFailure('cancelled');
     const result = upload.ok ? await serverApi.callFunction('parseBulk', { job_id: jobId }) : upload;
     if (!result.ok) await closeJob(jobId);
     return result;
@@ -55,9 +57,9 @@ export function startBulkImport({ scope: { householdId }, services }: WorkspaceC
   const unsubscribeFromJobs = directory.watchImportJobs(householdId, (jobs) => {
     const isFirstSnapshot = store.getState().job === undefined;
     store.setState({ job: findMaxBy(jobs, (job) => job.created_at) ?? null });
-    if (isFirstSnapshot) resumeDeadRun();
+    if (isFirstSnapshot) resumeExpiredJob();
   });
-  const leaseTimer = setInterval(resumeDeadRun, LEASE_CHECK_INTERVAL_MS);
+  const leaseTimer = setInterval(resumeExpiredJob, LEASE_CHECK_INTERVAL_MS);
 
   return {
     store,

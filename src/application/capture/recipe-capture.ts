@@ -6,7 +6,7 @@ import type { RecipeDraft } from '@domain/recipes/recipe-draft';
 
 import type { WorkspaceContext } from '../workspace-context';
 
-/** A draft on its way to the editor. Nothing is stored until the user saves it. */
+/** The editor's input after a capture. Nothing is stored until the user saves it. */
 export interface CapturedDraft {
   draft: RecipeDraft;
   sourceKind: SourceKind;

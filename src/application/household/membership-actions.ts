@@ -2,13 +2,26 @@ import { createFailure, type Result } from '@core/result';
 import { linkTokenSchema } from '@domain/account/account-calls';
 import type { AppServices } from '@domain/app-services';
 import type { Member } from '@domain/household/household';
+import type { CallRequest } from '@domain/server/server-api';
 
 import type { PendingSteps } from '../account/pending-steps';
 
-/** Roles are the server's, so each of these actions is a function call. The session follows through its listener. */
-export function createMembershipActions({ serverApi, links, directory }: AppServices, pendingSteps: PendingSteps) {
-  const leaveHousehold = () => serverApi.callFunction('leaveHousehold', {});
-  const deleteHousehold = () => serverApi.callFunction('deleteHousehold', {});
+type MembershipCall = 'createHousehold' | 'joinHousehold' | 'leaveHousehold' | 'deleteHousehold';
+
+/** Roles are the server's, so each of these actions is a function call. */
+export function createMembershipActions(
+  { serverApi, links, directory }: AppServices,
+  pendingSteps: PendingSteps,
+  reloadProfile: () => Promise<void>,
+) {
+  async function changeOwnMembership<Name extends MembershipCall>(name: Name, request: CallRequest<Name>) {
+    const result = await serverApi.callFunction(name, request);
+    if (result.ok) await reloadProfile();
+    return result;
+  }
+
+  const leaveHousehold = () => changeOwnMembership('leaveHousehold', {});
+  const deleteHousehold = () => changeOwnMembership('deleteHousehold', {});
   const transferOwnership = (userId: string) => serverApi.callFunction('transferOwnership', { user_id: userId });
 
   return {
@@ -18,7 +31,7 @@ export function createMembershipActions({ serverApi, links, directory }: AppServ
     shareText: links.shareText,
     watchOpenInvites: directory.watchOpenInvites,
     createHousehold: (name: string, displayName: string) =>
-      serverApi.callFunction('createHousehold', { name, display_name: displayName }),
+      changeOwnMembership('createHousehold', { name, display_name: displayName }),
     createInvite: () => serverApi.callFunction('createInvite', {}),
     revokeInvite: (inviteId: string) => serverApi.callFunction('revokeInvite', { invite_id: inviteId }),
     removeMember: (userId: string) => serverApi.callFunction('removeMember', { user_id: userId }),
@@ -29,12 +42,12 @@ export function createMembershipActions({ serverApi, links, directory }: AppServ
     },
 
     async joinHousehold(token: string, displayName: string) {
-      const result = await serverApi.callFunction('joinHousehold', { token, display_name: displayName });
+      const result = await changeOwnMembership('joinHousehold', { token, display_name: displayName });
       if (result.ok) pendingSteps.dismissStep('invite_token');
       return result;
     },
 
-    /** Gets `userId` out of the household whatever their role: an owner hands it over, and a sole member deletes it. */
+    /** Ends the membership of `userId` in any role: an owner transfers the household, and a sole member deletes it. */
     async abandonHousehold(userId: string, members: readonly Member[]): Promise<Result<unknown>> {
       const successor = members.find((member) => member.user_id !== userId);
       if (!successor) return deleteHousehold();

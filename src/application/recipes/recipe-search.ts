@@ -10,7 +10,7 @@ const SLICE_DURATION_MS = 12;
 
 interface SearchState {
   /** Null until the index is first complete. It is replaced whenever the index changes. */
-  findRecipeIds: ((query: string) => ReadonlySet<string> | null) | null;
+  findRecipeIds: ((query: string) => ReadonlySet<string>) | null;
 }
 
 /** Builds the search index in slices when it is first needed, and then updates it recipe by recipe. */

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { servingsSchema } from '@domain/recipes/recipe';
 
 export const MEAL_SLOTS = ['breakfast', 'lunch', 'dinner'] as const;
-export type MealSlot = (typeof MEAL_SLOTS)[number];
 
 /** The fields of `households/{id}/plan_entries/{id}`. */
 export const planEntryFieldsSchema = z.object({

@@ -97,7 +97,7 @@ export const recipeFormSchema = z
     // A tag that was typed and not confirmed is saved too.
     tags: z
       .object({ labels: z.array(z.string()), typedLabel: z.string() })
-      .transform(({ labels, typedLabel }) => normalizeTags([...labels, typedLabel]))
+      .transform(({ labels, typedLabel }) => normalizeTags([...labels, ...typedLabel.split(',')]))
       .pipe(z.array(z.string()).max(RECIPE_LIMITS.tagCount)),
   })
   .superRefine((recipe, context) => {
@@ -122,7 +122,7 @@ function toIngredientLines(ingredients: readonly (DraftIngredient | RecipeIngred
         : { aisle, isDoubtful: ingredient.is_doubtful ?? false };
     const line = { text, details };
     if (!group || group === ingredients[index - 1]?.group) return [line];
-    return [{ text: readHeading(`${group}:`) === group ? `${group}:` : `# ${group}` }, line];
+    return [{ text: readHeading(`${group}:`) === group ? `${group}:` : `# ${group}`, details: {} }, line];
   });
 }
 
@@ -137,7 +137,7 @@ export function toRecipeFormValues(source: Recipe | RecipeDraft, locale: Locale)
     prep_min: formatNumber(source.prep_min),
     cook_min: formatNumber(source.cook_min),
     source_url: source.source_url ?? '',
-    ingredients: source.ingredients.length > 0 ? toIngredientLines(source.ingredients) : [{ text: '' }],
+    ingredients: source.ingredients.length > 0 ? toIngredientLines(source.ingredients) : [{ text: '', details: {} }],
     steps: source.steps.length > 0 ? source.steps.map((text) => ({ text })) : [{ text: '' }],
     notes: source.notes ?? '',
     nutrition: {

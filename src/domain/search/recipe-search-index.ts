@@ -71,12 +71,12 @@ export function createRecipeSearchIndex() {
 
     /**
      * Returns the recipes that match every word of `query`, and those with the food that `query` names under another
-     * name ("zucchini" finds "courgettes"). Returns null when `query` has no words.
+     * name ("zucchini" finds "courgettes").
      */
-    findRecipeIds(query: string): ReadonlySet<string> | null {
+    findRecipeIds(query: string): ReadonlySet<string> {
       const matches = splitWords(query).map(findByPrefix);
       const [smallestMatch, ...otherMatches] = matches.sort((first, second) => first.size - second.size);
-      if (!smallestMatch) return null;
+      if (!smallestMatch) return new Set();
 
       const recipeIds = new Set(recipeIdsByTerm.get(getFoodTerm(query)));
       for (const recipeId of smallestMatch) {

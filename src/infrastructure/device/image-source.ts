@@ -63,6 +63,10 @@ export const imageSource: ImageSource = {
     captureResult(async () => {
       const result = origin === 'camera' ? await launchCamera() : await launchLibrary(maxCount);
       if (result.canceled) throw new FailureError('cancelled', 'The user closed the image picker');
+      // A browser lets the user pick any file, and reports a width of 0 for one that it cannot decode.
+      if (Platform.OS === 'web' && result.assets.some((asset) => asset.width === 0)) {
+        throw new FailureError('image_invalid', 'A picked file could not be decoded');
+      }
       return result.assets.map((asset) => asset.uri);
     }, toImageFailure),
   compressImage: (uri, maxEdgePx) => captureResult(() => compressImage(uri, maxEdgePx), toImageFailure),

@@ -10,7 +10,8 @@ const SCREEN_PATHS = {
   Welcome: 'welcome',
   SignIn: 'sign-in',
   SignUp: 'sign-up',
-  RequestLink: 'request-link',
+  // The typed e-mail address is kept out of the browser's history.
+  RequestLink: { path: 'request-link', stringify: { email: () => '' } },
   SignInLink: LINK_PATHS.signIn,
   AccountReview: 'account-review',
   ProfileLoading: 'loading',
@@ -25,7 +26,7 @@ const SCREEN_PATHS = {
   Settings: 'settings',
 };
 
-/** `initialRouteName` is put below the screen that an address opens, so that Back has somewhere to go. */
+/** `initialRouteName` is put below the screen that an address opens, so that the stack has a screen to go back to. */
 export function createLinkingOptions(initialRouteName: keyof RootRoutes): LinkingOptions<RootRoutes> {
   return {
     prefixes: [createURL('/')],

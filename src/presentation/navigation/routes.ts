@@ -12,7 +12,7 @@ export type RootRoutes = {
   Welcome: undefined;
   SignIn: undefined;
   SignUp: undefined;
-  RequestLink: undefined;
+  RequestLink: { email?: string } | undefined;
   SignInLink: undefined;
   AccountReview: undefined;
   ProfileLoading: undefined;

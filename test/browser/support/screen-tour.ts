@@ -53,7 +53,7 @@ export async function tourOnboarding(tour: Tour) {
 
   await page.goto('/sign-in-link#expired');
   await pressButton('account.signIn');
-  await inspectAndLeave('sign-in-link', 'common.cancel');
+  await inspectAndLeave('sign-in-link', 'account.continue');
   await inspectAndLeave('welcome', 'account.signIn');
   await pressButton('account.signIn');
   await inspectAndLeave('sign-in', 'account.useLink');
@@ -89,6 +89,7 @@ export async function tourCapture(tour: Tour) {
   await chooseFiles(page, translate('common.library'), [await buildPhoto(), await buildPhoto()]);
   await getText(page, translate('scan.page', { number: 2 })).waitFor();
   await inspectAndLeave('scan', 'common.back');
+  await inspectAndLeave('discard-sheet', 'editor.discard');
 
   await pressButton('recipes.add');
   await pressRow('recipes.bulk');

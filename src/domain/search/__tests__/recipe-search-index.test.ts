@@ -7,7 +7,7 @@ const BLANK_RECIPE = { title: '', ingredients: [], steps: [], tags: [] };
 function buildIndex(recipes: Record<string, object>) {
   const index = createRecipeSearchIndex();
   for (const [id, recipe] of Object.entries(recipes)) index.indexRecipe({ ...BLANK_RECIPE, id, ...recipe });
-  return { ...index, findIds: (query: string) => [...(index.findRecipeIds(query) ?? [])].sort() };
+  return { ...index, findIds: (query: string) => [...index.findRecipeIds(query)].sort() };
 }
 
 describe('recipe search index', () => {

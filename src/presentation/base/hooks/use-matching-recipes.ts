@@ -22,6 +22,6 @@ export function useMatchingRecipes(query: string): Recipe[] | null {
     if (!hasQuery) return sortedRecipes;
     if (!findRecipeIds) return null;
     const recipeIds = findRecipeIds(query);
-    return recipeIds ? sortedRecipes.filter((recipe) => recipeIds.has(recipe.id)) : sortedRecipes;
+    return sortedRecipes.filter((recipe) => recipeIds.has(recipe.id));
   }, [findRecipeIds, hasQuery, query, sortedRecipes]);
 }

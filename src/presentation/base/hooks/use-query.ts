@@ -15,6 +15,6 @@ export function useQuery<T>(fetchValue: () => Promise<Result<T>>) {
     };
   }, [fetchValue, attemptCount]);
 
-  const isAnswered = response?.fetchValue === fetchValue && response.attemptCount === attemptCount;
-  return { result: isAnswered ? response.result : null, retryQuery: () => setAttemptCount(attemptCount + 1) };
+  const hasCurrentResponse = response?.fetchValue === fetchValue && response.attemptCount === attemptCount;
+  return { result: hasCurrentResponse ? response.result : null, retryQuery: () => setAttemptCount(attemptCount + 1) };
 }

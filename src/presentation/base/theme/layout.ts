@@ -6,7 +6,6 @@ import { contentWidth, space } from './tokens';
 export const layout = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
   grow: { flexGrow: 1 },
-  half: { flexGrow: 1, flexBasis: '40%' },
   /** Lets the last rows of a list scroll clear of a toast. */
   listEnd: { paddingBottom: space.xxxl * 2 },
   shrink: { flexShrink: 1 },

@@ -1,8 +1,10 @@
 import { useStore } from 'zustand';
 
+import { useIsOnline } from '@presentation/base/hooks/use-application';
 import { useWorkspace } from '@presentation/base/hooks/use-workspace';
 import { Button } from '@presentation/base/widgets/buttons/button';
 import { ProgressPanel } from '@presentation/base/widgets/feedback/progress-panel';
+import { Skeleton } from '@presentation/base/widgets/feedback/skeleton';
 import { Section } from '@presentation/base/widgets/layout/section';
 import { ScrollBody, StackScreen } from '@presentation/base/widgets/layout/stack-screen';
 import { useTranslator } from '@presentation/i18n/use-translator';
@@ -16,6 +18,7 @@ export function BulkImportScreen() {
   const { bulkImport } = useWorkspace();
   const { translate } = useTranslator();
   const { job, upload } = useStore(bulkImport.store);
+  const isOnline = useIsOnline();
 
   function renderStep() {
     if (upload) {
@@ -28,6 +31,7 @@ export function BulkImportScreen() {
         </ScrollBody>
       );
     }
+    if (job === undefined && isOnline) return <Skeleton column="list" />;
     if (!job) return <FileStep />;
     return job.status === 'preview' ? <PreviewStep key={job.job_id} jobId={job.job_id} /> : <JobStatus job={job} />;
   }

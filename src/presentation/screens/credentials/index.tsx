@@ -23,7 +23,7 @@ export function CredentialsScreen({ navigation, route }: ScreenProps<'SignIn' | 
   const { account } = useApplication();
   const { translate } = useTranslator();
   const { runAction, isRunning, failure } = useAsyncAction();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus, getValues } = useForm({
     resolver: zodResolver(isSignUp ? signUpSchema : signInSchema),
     defaultValues: { email: '', password: '' },
   });
@@ -31,7 +31,7 @@ export function CredentialsScreen({ navigation, route }: ScreenProps<'SignIn' | 
   const submitForm = handleSubmit(({ email, password }) =>
     runAction(() => (isSignUp ? account.signUp(email, password) : account.signInWithPassword(email, password))),
   );
-  const openLinkRequest = () => navigation.navigate('RequestLink');
+  const openLinkRequest = () => navigation.navigate('RequestLink', { email: getValues('email') });
   const title = translate(isSignUp ? 'account.signUp' : 'account.signIn');
 
   return (

@@ -44,7 +44,7 @@ export function HouseholdSetupScreen() {
         title={translate('household.setupTitle')}
         message={translate('household.setupIntro')}
       >
-        {state?.hasLostMembership && <Notice isWarning message={translate('household.lostMembership')} />}
+        {state?.hasLostMembership && <Notice message={translate('household.lostMembership')} />}
         <View style={layout.stack}>
           <FormField
             control={control}

@@ -32,7 +32,7 @@ export function MealPlanScreen() {
       toolbar={
         <>
           <WeekSwitcher day={chosenDay ?? today} onChange={setChosenDay} />
-          <ShopWeekButton days={days} isDisabled={!isComplete || !days.some((day) => entriesByDay.has(day))} />
+          <ShopWeekButton days={days} isDisabled={!isComplete} />
         </>
       }
     >

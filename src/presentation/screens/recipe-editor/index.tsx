@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { CapturedDraft } from '@application/capture/recipe-capture';
 import { EMPTY_DRAFT } from '@domain/recipes/recipe-draft';
 import { useIsComplete, useRecords, useWorkspace } from '@presentation/base/hooks/use-workspace';
 import { StatusMessage } from '@presentation/base/widgets/feedback/status-message';
+import { showToast } from '@presentation/base/widgets/feedback/toast';
 import { StackScreen } from '@presentation/base/widgets/layout/stack-screen';
 import { CollectionPlaceholder } from '@presentation/base/widgets/sync/collection-placeholder';
 import { useTranslator } from '@presentation/i18n/use-translator';
@@ -24,6 +25,11 @@ export function RecipeEditorScreen({ navigation, route }: ScreenProps<'RecipeEdi
   const [capturedDraft] = useState(() => capture.getDraft(draftId ?? '') ?? MANUAL_DRAFT);
   const [baseline, setBaseline] = useState(currentRecipe ?? null);
   if (!baseline && currentRecipe) setBaseline(currentRecipe);
+
+  const isDraftMissing = draftId !== undefined && capturedDraft === MANUAL_DRAFT;
+  useEffect(() => {
+    if (isDraftMissing) showToast(translate('editor.draftMissing'));
+  }, [isDraftMissing, translate]);
 
   function showRecipe(savedRecipeId: string): void {
     if (baseline) navigation.popTo('RecipeDetail', { recipeId: savedRecipeId });

@@ -12,14 +12,18 @@ import { StatusMessage } from '@presentation/base/widgets/feedback/status-messag
 import { EmailField } from '@presentation/base/widgets/inputs/form-field';
 import { ScrollBody, StackScreen } from '@presentation/base/widgets/layout/stack-screen';
 import { useTranslator } from '@presentation/i18n/use-translator';
+import type { ScreenProps } from '@presentation/navigation/routes';
 
 const formSchema = z.object({ email: emailSchema });
 
-export function RequestLinkScreen() {
+export function RequestLinkScreen({ route }: ScreenProps<'RequestLink'>) {
   const { account } = useApplication();
   const { translate } = useTranslator();
   const { runAction, isRunning, failure } = useAsyncAction();
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(formSchema), defaultValues: { email: '' } });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { email: route.params?.email ?? '' },
+  });
   const [recipient, setRecipient] = useState<string | null>(null);
 
   const submitForm = handleSubmit(async ({ email }) => {

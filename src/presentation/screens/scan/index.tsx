@@ -6,6 +6,7 @@ import { Notice, ServerFailureNotice } from '@presentation/base/widgets/feedback
 import { ProgressPanel } from '@presentation/base/widgets/feedback/progress-panel';
 import { ScrollBody, StackScreen } from '@presentation/base/widgets/layout/stack-screen';
 import { ImagePickerButtons } from '@presentation/base/widgets/media/image-picker-buttons';
+import { DiscardPrompt, useDiscardPrompt } from '@presentation/base/widgets/sheets/discard-prompt';
 import { useTranslator } from '@presentation/i18n/use-translator';
 import type { ScreenProps } from '@presentation/navigation/routes';
 
@@ -16,12 +17,16 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
   const { translate } = useTranslator();
   const [pageUris, setPageUris] = useState<string[]>([]);
   const [hasExceededLimit, setHasExceededLimit] = useState(false);
-  const scan = useScanRequest((draftId) => navigation.replace('RecipeEditor', { draftId }));
+  const discardPrompt = useDiscardPrompt(pageUris.length > 0);
+  const scan = useScanRequest((draftId) => {
+    discardPrompt.disablePrompt();
+    navigation.replace('RecipeEditor', { draftId });
+  });
   const isRunning = scan.uploadedCount !== null;
   const startScan = () => scan.startScan(pageUris);
 
-  function addPages(uris: string[]): void {
-    const allUris = [...new Set([...pageUris, ...uris])];
+  function changePages(uris: string[]): void {
+    const allUris = [...new Set(uris)];
     setHasExceededLimit(allUris.length > MAX_SCAN_IMAGE_COUNT);
     setPageUris(allUris.slice(0, MAX_SCAN_IMAGE_COUNT));
   }
@@ -55,10 +60,14 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
     <StackScreen column="form" title={translate('scan.title')} footer={renderFooter()}>
       <ScrollBody column="form">
         <Notice icon="scan" message={translate('scan.intro', { maximum: MAX_SCAN_IMAGE_COUNT })} />
-        <ImagePickerButtons maxCount={isRunning ? 0 : MAX_SCAN_IMAGE_COUNT - pageUris.length} onPick={addPages} />
+        <ImagePickerButtons
+          maxCount={isRunning ? 0 : MAX_SCAN_IMAGE_COUNT - pageUris.length}
+          onPick={(uris) => changePages([...pageUris, ...uris])}
+        />
         {hasExceededLimit && <Notice isWarning message={translate('scan.limit', { maximum: MAX_SCAN_IMAGE_COUNT })} />}
-        {pageUris.length > 0 && <PageList pageUris={pageUris} isLocked={isRunning} onChange={setPageUris} />}
+        {pageUris.length > 0 && <PageList pageUris={pageUris} isLocked={isRunning} onChange={changePages} />}
       </ScrollBody>
+      <DiscardPrompt {...discardPrompt} />
     </StackScreen>
   );
 }

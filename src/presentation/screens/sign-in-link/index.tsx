@@ -16,8 +16,12 @@ export function SignInLinkScreen() {
   const token = useStore(pendingSteps.store, (state) => state.signInToken ?? '');
 
   const redeemLink = (setsPassword: boolean) => runAction(() => account.signInWithLink(token, { setsPassword }));
+  const dismissLink = () => pendingSteps.dismissStep('signInToken');
 
-  const footer = (
+  const isLinkInvalid = failure?.code === 'sign_in_link_invalid';
+  const footer = isLinkInvalid ? (
+    <Button label={translate('account.continue')} onPress={dismissLink} />
+  ) : (
     <>
       <Button label={translate('account.signIn')} isBusy={isRunning} onPress={() => redeemLink(false)} />
       <Button
@@ -26,11 +30,7 @@ export function SignInLinkScreen() {
         isDisabled={isRunning}
         onPress={() => redeemLink(true)}
       />
-      <Button
-        variant="text"
-        label={translate('common.cancel')}
-        onPress={() => pendingSteps.dismissStep('signInToken')}
-      />
+      <Button variant="text" label={translate('common.cancel')} onPress={dismissLink} />
     </>
   );
   return (

@@ -8,19 +8,18 @@ import { z } from 'zod';
 import { captureResult } from '@core/result';
 import { extractWebUrl } from '@domain/capture/source-url';
 import { RECIPE_LIMITS, type Recipe } from '@domain/recipes/recipe';
-import { Button, IconButton } from '@presentation/base/widgets/buttons/button';
-import { AppText } from '@presentation/base/widgets/text/app-text';
-import { FormField } from '@presentation/base/widgets/inputs/form-field';
-import { Notice, ServerFailureNotice } from '@presentation/base/widgets/feedback/notice';
-import { useTranslator } from '@presentation/i18n/use-translator';
-import type { ScreenProps } from '@presentation/navigation/routes';
-import { ScrollBody, StackScreen } from '@presentation/base/widgets/layout/stack-screen';
-import { Sheet } from '@presentation/base/widgets/sheets/sheet';
-
-import { layout } from '@presentation/base/theme/layout';
 import { useAbortSignal } from '@presentation/base/hooks/use-abort-signal';
 import { useAsyncAction } from '@presentation/base/hooks/use-async-action';
 import { useWorkspace } from '@presentation/base/hooks/use-workspace';
+import { layout } from '@presentation/base/theme/layout';
+import { Button, IconButton } from '@presentation/base/widgets/buttons/button';
+import { Notice, ServerFailureNotice } from '@presentation/base/widgets/feedback/notice';
+import { FormField } from '@presentation/base/widgets/inputs/form-field';
+import { ScrollBody, StackScreen } from '@presentation/base/widgets/layout/stack-screen';
+import { Sheet } from '@presentation/base/widgets/sheets/sheet';
+import { AppText } from '@presentation/base/widgets/text/app-text';
+import { useTranslator } from '@presentation/i18n/use-translator';
+import type { ScreenProps } from '@presentation/navigation/routes';
 
 const formSchema = z.object({ url: z.string().transform(extractWebUrl).pipe(z.string().max(RECIPE_LIMITS.urlLength)) });
 
@@ -30,7 +29,7 @@ export function WebImportScreen({ navigation, route }: ScreenProps<'WebImport'>)
   const { runAction, isRunning, failure } = useAsyncAction();
   const { createSignal } = useAbortSignal();
   const [knownPage, setKnownPage] = useState<{ url: string; recipe: Recipe } | null>(null);
-  const sharedText = route.params?.text ?? '';
+  const sharedText = String(route.params?.text ?? '');
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { url: extractWebUrl(sharedText) ?? sharedText },

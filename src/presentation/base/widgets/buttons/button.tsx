@@ -33,9 +33,10 @@ export function Button({
   variant = 'filled',
   icon,
   isBusy,
+  ignoresPresses,
   isDisabled,
   style,
-}: ButtonProps & { isBusy?: boolean }) {
+}: ButtonProps & { isBusy?: boolean; ignoresPresses?: boolean }) {
   const styles = useStyles();
   const palette = usePalette();
   const tone = CONTENT_TONES[variant];
@@ -43,7 +44,7 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
+      disabled={isDisabled || isBusy || ignoresPresses}
       onPress={onPress}
       style={[styles.button, styles[variant], isDisabled && styles.disabled, style]}
     >

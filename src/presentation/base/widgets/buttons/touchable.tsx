@@ -7,11 +7,11 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 
 const PRESSED_STYLE = { opacity: 0.6 };
 
-/** react-native-web activates only buttons with the space bar, but checkboxes and radios need it too. */
-function getSpaceKeyProps(onPress: () => void) {
+/** react-native-web does not handle the space bar on a checkbox or radio, nor Enter on a link without an href. */
+function getKeyboardProps(activationKey: string, onPress: () => void) {
   return {
     onKeyDown(event: { key: string; preventDefault(): void }) {
-      if (event.key !== ' ') return;
+      if (event.key !== activationKey) return;
       event.preventDefault();
       onPress();
     },
@@ -20,11 +20,11 @@ function getSpaceKeyProps(onPress: () => void) {
 
 /** A pressable area with a role and a pressed state. */
 export function Touchable({ role = 'button', style, onPress, ...props }: TouchableProps) {
-  const needsSpaceKey = Platform.OS === 'web' && role !== 'button' && !props.disabled;
+  const needsKeyHandler = Platform.OS === 'web' && role !== 'button' && !props.disabled;
   return (
     <Pressable
       {...props}
-      {...(needsSpaceKey && getSpaceKeyProps(onPress))}
+      {...(needsKeyHandler && getKeyboardProps(role === 'link' ? 'Enter' : ' ', onPress))}
       role={role}
       onPress={() => onPress()}
       style={({ pressed }) => [style, pressed && PRESSED_STYLE]}

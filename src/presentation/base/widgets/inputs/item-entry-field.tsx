@@ -6,6 +6,7 @@ import type { Purchase } from '@domain/ingredients/ingredient';
 import { formatPurchase } from '@presentation/i18n/formats';
 import { useTranslator } from '@presentation/i18n/use-translator';
 
+import { isEnterKeyEdit } from './enter-key';
 import { TextField } from './text-field';
 import { IconButton } from '../buttons/button';
 import { showToast } from '../feedback/toast';
@@ -29,10 +30,7 @@ export function useItemEntry(addItems: (text: string) => Result<Purchase[]>) {
 
   /** A pasted list arrives as text with line breaks, and so does the Enter key in a browser. */
   function changeText(nextText: string): void {
-    if (/[\r\n]/.test(nextText)) {
-      const isEnterKey = nextText.replace('\n', '') === text;
-      return submitText(isEnterKey ? text : nextText);
-    }
+    if (/[\r\n]/.test(nextText)) return submitText(isEnterKeyEdit(text, nextText) ? text : nextText);
     setFailure(null);
     setText(nextText);
   }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { layout } from '../../theme/layout';
 import { radius, space } from '../../theme/tokens';
@@ -13,6 +13,7 @@ export interface Fact {
 /** Figures side by side. They wrap when `minTileWidth` does not fit. */
 export function FactRow({ facts, minTileWidth = 80 }: { facts: Fact[]; minTileWidth?: number }) {
   const styles = useStyles();
+  const flexBasis = minTileWidth * useWindowDimensions().fontScale;
   return (
     <View style={layout.wrap}>
       {facts.map(({ label, value }) => (
@@ -21,7 +22,7 @@ export function FactRow({ facts, minTileWidth = 80 }: { facts: Fact[]; minTileWi
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={[styles.tile, { flexBasis: minTileWidth }]}
+          style={[styles.tile, { flexBasis }]}
         >
           <AppText variant="strong" isCentered>
             {value}
@@ -38,6 +39,7 @@ export function FactRow({ facts, minTileWidth = 80 }: { facts: Fact[]; minTileWi
 const useStyles = createStyleHook((palette) => ({
   tile: {
     flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
     paddingHorizontal: space.xs,
     paddingVertical: space.md,

@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,6 +26,8 @@ export function Sheet({ title, onClose, footer, hasOwnScrolling, children }: She
   const insets = useSafeAreaInsets();
   const isDialog = useIsWideLayout();
   const { translate } = useTranslator();
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
 
   return (
     <Modal

@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import type { PreviewEntry } from '@domain/capture/import-job';
+import { useIsOnline } from '@presentation/base/hooks/use-application';
 import { useAsyncAction } from '@presentation/base/hooks/use-async-action';
 import { useQuery } from '@presentation/base/hooks/use-query';
 import { useWorkspace } from '@presentation/base/hooks/use-workspace';
@@ -26,6 +27,7 @@ function PreviewList({ jobId, entries }: { jobId: string; entries: PreviewEntry[
   const { bulkImport } = useWorkspace();
   const { translate } = useTranslator();
   const { runAction, isRunning, failure } = useAsyncAction();
+  const isOnline = useIsOnline();
   const [selectedIndexes, setSelectedIndexes] = useState(() => selectIndexes(entries, ['new']));
 
   function toggleEntry(index: number): void {
@@ -75,7 +77,7 @@ function PreviewList({ jobId, entries }: { jobId: string; entries: PreviewEntry[
         <FailureNotice failure={failure} />
         <Button
           label={translate('bulk.submit', { count: selectedIndexes.size })}
-          isDisabled={selectedIndexes.size === 0}
+          isDisabled={selectedIndexes.size === 0 || !isOnline}
           isBusy={isRunning}
           onPress={() => runAction(() => bulkImport.importSelection(jobId, [...selectedIndexes]))}
         />

@@ -4,6 +4,7 @@ import type { CalendarDay } from '@domain/planning/week';
 import { useAdditionToast } from '@presentation/base/hooks/use-addition-toast';
 import { useWorkspace } from '@presentation/base/hooks/use-workspace';
 import { Button } from '@presentation/base/widgets/buttons/button';
+import { showToast } from '@presentation/base/widgets/feedback/toast';
 import { QuestionSheet } from '@presentation/base/widgets/sheets/question-sheet';
 import { useTranslator } from '@presentation/i18n/use-translator';
 
@@ -19,7 +20,9 @@ export function ShopWeekButton({ days, isDisabled }: { days: CalendarDay[]; isDi
 
     const needsQuestion = !includesBoughtMeals && result.value.boughtMealCount > 0;
     if (needsQuestion) setBoughtMealCount(result.value.boughtMealCount);
-    if (!needsQuestion || result.value.addedShareCount > 0) showAdditionToast(result.value);
+    const { addedShareCount, edits } = result.value;
+    if (addedShareCount === 0 && edits.length > 0) showToast(translate('plan.listUpdated'));
+    else if (addedShareCount > 0 || !needsQuestion) showAdditionToast(result.value);
     return result;
   }
 

@@ -34,21 +34,22 @@ export function PantryRow({ item, onEdit }: { item: PantryListItem; onEdit(): vo
           ])}
         </AppText>
       </Touchable>
-      {!item.in_stock && !isOnList && (
+      <Switch
+        accessibilityLabel={translate('pantry.inStockNamed', { name })}
+        value={item.in_stock}
+        onValueChange={(isInStock) => void pantry.setInStock(item, isInStock)}
+        style={styles.stockSwitch}
+      />
+      {item.in_stock || isOnList ? (
+        <IconButton icon="more" label={translate('common.optionsFor', { name })} onPress={onEdit} />
+      ) : (
         <IconButton
-          variant="tonal"
+          variant="text"
           icon="addToList"
           label={translate('pantry.addToList', { name })}
           onPress={() => pantry.addToShoppingList(item)}
         />
       )}
-      <Switch
-        accessibilityLabel={translate('pantry.inStockNamed', { name })}
-        value={item.in_stock}
-        onValueChange={(isInStock) => void pantry.editItem(item.id, { in_stock: isInStock })}
-        style={styles.stockSwitch}
-      />
-      <IconButton icon="more" label={translate('common.optionsFor', { name })} onPress={onEdit} />
     </RowSurface>
   );
 }

@@ -3,43 +3,31 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { Recipe } from '@domain/recipes/recipe';
-import { useAdditionToast } from '@presentation/base/hooks/use-addition-toast';
-import { useAsyncAction } from '@presentation/base/hooks/use-async-action';
 import { useWorkspace } from '@presentation/base/hooks/use-workspace';
 import { layout } from '@presentation/base/theme/layout';
-import { Button, IconButton } from '@presentation/base/widgets/buttons/button';
+import { IconButton } from '@presentation/base/widgets/buttons/button';
 import { showToast } from '@presentation/base/widgets/feedback/toast';
 import { Card } from '@presentation/base/widgets/layout/card';
-
+import { ScrollBody, StackScreen } from '@presentation/base/widgets/layout/stack-screen';
+import { RecipePhoto } from '@presentation/base/widgets/media/recipe-photo';
 import { MealSheet } from '@presentation/base/widgets/planning/meal-sheet';
+import { QuestionSheet } from '@presentation/base/widgets/sheets/question-sheet';
+import { useTranslator } from '@presentation/i18n/use-translator';
+
+import { AddToListButton } from './add-to-list-button';
 import { ColumnPair } from './column-pair';
 import { IngredientList } from './ingredient-list';
-import { QuestionSheet } from '@presentation/base/widgets/sheets/question-sheet';
-
 import { RecipeMethod } from './recipe-method';
-
-import { RecipePhoto } from '@presentation/base/widgets/media/recipe-photo';
-
 import { RecipeSummary } from './recipe-summary';
-
-import { ScrollBody, StackScreen } from '@presentation/base/widgets/layout/stack-screen';
-import { useTranslator } from '@presentation/i18n/use-translator';
 
 export function RecipePage({ recipe }: { recipe: Recipe }) {
   const navigation = useNavigation();
-  const { listActions, recipes } = useWorkspace();
+  const { recipes } = useWorkspace();
   const { translate } = useTranslator();
-  const { runAction } = useAsyncAction();
-  const showAdditionToast = useAdditionToast();
   const [chosenServings, setChosenServings] = useState<number | null>(null);
   const [openSheet, setOpenSheet] = useState<'plan' | 'delete' | null>(null);
   const servings = chosenServings ?? recipe.servings;
   const closeSheet = () => setOpenSheet(null);
-
-  async function addToList(): Promise<void> {
-    const result = await runAction(() => listActions.addRecipe(recipe, servings));
-    if (result.ok) showAdditionToast(result.value);
-  }
 
   function deleteRecipe() {
     navigation.goBack();
@@ -65,13 +53,7 @@ export function RecipePage({ recipe }: { recipe: Recipe }) {
   );
   const footer = (
     <View style={layout.tightRow}>
-      <Button
-        icon="basket"
-        label={translate('recipe.addToList')}
-        isDisabled={recipe.ingredients.length === 0}
-        onPress={addToList}
-        style={layout.fill}
-      />
+      <AddToListButton recipe={recipe} servings={servings} />
       <IconButton
         variant="tonal"
         icon="addToPlan"

@@ -5,12 +5,14 @@ import { layout } from '@presentation/base/theme/layout';
 import { FormField } from '@presentation/base/widgets/inputs/form-field';
 import { useTranslator } from '@presentation/i18n/use-translator';
 
+import { useHalfWidth } from '../hooks/use-half-width';
 import type { EditorControl } from '../model/editor-control';
 
 const TIME_FIELDS = ['prep_min', 'cook_min'] as const;
 
 export function BasicFields({ control }: { control: EditorControl }) {
   const { translate } = useTranslator();
+  const halfWidth = useHalfWidth();
   return (
     <View style={layout.stack}>
       <FormField
@@ -35,7 +37,7 @@ export function BasicFields({ control }: { control: EditorControl }) {
             label={translate(`editor.${name}`)}
             errorMessage={translate('editor.minutesError')}
             inputMode="numeric"
-            style={layout.half}
+            style={halfWidth}
           />
         ))}
       </View>

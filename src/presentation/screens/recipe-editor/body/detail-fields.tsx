@@ -6,10 +6,12 @@ import { FormField } from '@presentation/base/widgets/inputs/form-field';
 import { Section } from '@presentation/base/widgets/layout/section';
 import { useTranslator } from '@presentation/i18n/use-translator';
 
+import { useHalfWidth } from '../hooks/use-half-width';
 import type { EditorControl } from '../model/editor-control';
 
 export function DetailFields({ control }: { control: EditorControl }) {
   const { translate } = useTranslator();
+  const halfWidth = useHalfWidth();
   return (
     <>
       <Section title={translate('recipe.nutrition')}>
@@ -22,7 +24,7 @@ export function DetailFields({ control }: { control: EditorControl }) {
               label={translate(`recipe.${name}`)}
               errorMessage={translate('editor.numberError')}
               inputMode="decimal"
-              style={layout.half}
+              style={halfWidth}
             />
           ))}
         </View>

@@ -13,20 +13,20 @@ import { layout } from '@presentation/base/theme/layout';
 import { useIsWideLayout } from '@presentation/base/theme/use-palette';
 import { Button, IconButton } from '@presentation/base/widgets/buttons/button';
 import { FailureNotice } from '@presentation/base/widgets/feedback/notice';
-import { FieldError } from '@presentation/base/widgets/inputs/text-field';
 import { ScrollBody, StackScreen } from '@presentation/base/widgets/layout/stack-screen';
-import { QuestionSheet } from '@presentation/base/widgets/sheets/question-sheet';
+import { DiscardPrompt, useDiscardPrompt } from '@presentation/base/widgets/sheets/discard-prompt';
 import { useTranslator } from '@presentation/i18n/use-translator';
 
 import { BasicFields } from './basic-fields';
+import { ConflictNotice } from './conflict-notice';
 import { DetailFields } from './detail-fields';
 import { DraftWarnings } from './draft-warnings';
+import { ErrorSummary } from './error-summary';
 import { IngredientFields } from './ingredient-fields';
 import { PhotoField } from './photo-field';
 import { ScannedPages } from './scanned-pages';
 import { StepFields } from './step-fields';
 import { TagFields } from './tag-fields';
-import { useDiscardPrompt } from '../hooks/use-discard-prompt';
 
 interface RecipeFormProps {
   /** The recipe to edit, or null to create one from `capturedDraft`. */
@@ -58,6 +58,7 @@ export function RecipeForm({ baseline, capturedDraft, onSaved }: RecipeFormProps
     resolver: zodResolver(recipeFormSchema),
     defaultValues: initial.values,
   });
+  const hasSubmitted = formState.isSubmitting || formState.isSubmitSuccessful;
   const isCaptured = capturedDraft.sourceKind !== 'manual';
   const discardPrompt = useDiscardPrompt(formState.isDirty || photo !== initial.photo || isCaptured);
 
@@ -79,8 +80,9 @@ export function RecipeForm({ baseline, capturedDraft, onSaved }: RecipeFormProps
   );
   const footer = (
     <>
+      {baseline && !hasSubmitted && <ConflictNotice baseline={baseline} />}
       <FailureNotice failure={failure} />
-      {Object.keys(formState.errors).length > 0 && <FieldError message={translate('editor.hasErrors')} />}
+      <ErrorSummary control={control} />
       <Button label={translate('common.save')} isBusy={isRunning} onPress={submitForm} />
     </>
   );
@@ -107,16 +109,7 @@ export function RecipeForm({ baseline, capturedDraft, onSaved }: RecipeFormProps
         </View>
       </View>
 
-      {discardPrompt.isOpen && (
-        <QuestionSheet
-          isDestructive
-          title={translate('editor.discardTitle')}
-          message={translate('editor.discardMessage')}
-          confirmLabel={translate('editor.discard')}
-          onConfirm={discardPrompt.confirmLeaving}
-          onClose={discardPrompt.cancelLeaving}
-        />
-      )}
+      <DiscardPrompt {...discardPrompt} />
     </StackScreen>
   );
 }

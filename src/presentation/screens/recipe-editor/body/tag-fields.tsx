@@ -22,7 +22,9 @@ export function TagFields({ control }: { control: EditorControl }) {
   const { field, fieldState } = useController({ control, name: 'tags' });
   const { labels, typedLabel } = field.value;
 
-  const addTag = (label: string) => field.onChange({ labels: normalizeTags([...labels, label]), typedLabel: '' });
+  const addTags = (newLabels: string[]) =>
+    field.onChange({ labels: normalizeTags([...labels, ...newLabels]), typedLabel: '' });
+  const addTypedTags = () => addTags(typedLabel.split(','));
   const removeTag = (label: string) =>
     field.onChange({ labels: labels.filter((other) => other !== label), typedLabel });
   const suggestedTags = householdTags
@@ -38,17 +40,12 @@ export function TagFields({ control }: { control: EditorControl }) {
         value={typedLabel}
         maxLength={RECIPE_LIMITS.tagLength}
         onChangeText={(text) => field.onChange({ labels, typedLabel: text })}
-        onSubmitEditing={() => addTag(typedLabel)}
+        onSubmitEditing={addTypedTags}
         submitBehavior="submit"
         error={fieldState.invalid && translate('editor.tooManyTags', { maximum: RECIPE_LIMITS.tagCount })}
         accessory={
           typedLabel.trim() !== '' && (
-            <IconButton
-              variant="text"
-              icon="add"
-              label={translate('editor.addTag')}
-              onPress={() => addTag(typedLabel)}
-            />
+            <IconButton variant="text" icon="add" label={translate('editor.addTag')} onPress={addTypedTags} />
           )
         }
       />
@@ -57,7 +54,7 @@ export function TagFields({ control }: { control: EditorControl }) {
           <Chip key={label} isSelected role="checkbox" label={label} onPress={() => removeTag(label)} />
         ))}
         {suggestedTags.map(({ label }) => (
-          <Chip key={label} isSelected={false} role="checkbox" label={label} onPress={() => addTag(label)} />
+          <Chip key={label} isSelected={false} role="checkbox" label={label} onPress={() => addTags([label])} />
         ))}
       </ChipWrap>
     </Section>

@@ -18,6 +18,9 @@ const LINE_KINDS = {
   steps: { labelKey: 'editor.step', placeholderKey: 'editor.stepExample', maximum: RECIPE_LIMITS.stepLength },
 } as const;
 
+/** The error for a recipe without content is on `ingredients`, and typing in any line resolves it. */
+const REVALIDATES_CONTENT = { deps: 'ingredients' } as const;
+
 interface LineFieldProps {
   control: EditorControl;
   listName: keyof typeof LINE_KINDS;
@@ -32,12 +35,12 @@ export function LineField({ control, listName, list, index, warning, onEdit }: L
   const {
     field: { ref, value, onChange },
     fieldState,
-  } = useController({ control, name: `${listName}.${index}.text` });
+  } = useController({ control, name: `${listName}.${index}.text`, rules: REVALIDATES_CONTENT });
   const { labelKey, placeholderKey, maximum } = LINE_KINDS[listName];
   const label = translate(labelKey, { number: index + 1 });
 
   function changeText(text: string): void {
-    const ownText = list.distributeText(index, text);
+    const ownText = list.distributeText(index, value, text);
     onChange(ownText);
     if (ownText !== value) onEdit?.();
   }

@@ -55,7 +55,7 @@ export function RowCaption({ row, isRemoved, checkerText }: RowCaptionProps) {
           variant="label"
           tone={coverage === '' ? 'muted' : coverageTone}
           numberOfLines={1}
-          style={styles.unshortened}
+          style={styles.noShrink}
         >
           {status}
         </AppText>
@@ -66,7 +66,7 @@ export function RowCaption({ row, isRemoved, checkerText }: RowCaptionProps) {
         </AppText>
       ))}
       {unnamedCount > 0 && (
-        <AppText variant="caption" tone="muted" numberOfLines={1} style={styles.unshortened}>
+        <AppText variant="caption" tone="muted" numberOfLines={1} style={styles.noShrink}>
           {translate('list.moreSources', { count: unnamedCount })}
         </AppText>
       )}
@@ -76,5 +76,5 @@ export function RowCaption({ row, isRemoved, checkerText }: RowCaptionProps) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.xs, overflow: 'hidden' },
-  unshortened: { flexShrink: 0, maxWidth: '100%' },
+  noShrink: { flexShrink: 0, maxWidth: '100%' },
 });

@@ -4,13 +4,21 @@ import { INVITE_LIFETIME_DAYS } from '@domain/household/household';
 import { useApplication } from '@presentation/base/hooks/use-application';
 import { useAsyncAction } from '@presentation/base/hooks/use-async-action';
 import { Button, IconButton } from '@presentation/base/widgets/buttons/button';
-import { FailureNotice } from '@presentation/base/widgets/feedback/notice';
+import { FailureNotice, Notice } from '@presentation/base/widgets/feedback/notice';
 import { showToast } from '@presentation/base/widgets/feedback/toast';
 import { TextField } from '@presentation/base/widgets/inputs/text-field';
 import { useTranslator } from '@presentation/i18n/use-translator';
 
+import { OpenInvites } from './open-invites';
+
+interface InvitesProps {
+  householdName: string;
+  isFull: boolean;
+  canRevoke: boolean;
+}
+
 /** Creates an invite and opens the share sheet in one tap. The link stays visible, since it cannot be fetched again. */
-export function InviteButton({ householdName }: { householdName: string }) {
+export function Invites({ householdName, isFull, canRevoke }: InvitesProps) {
   const { membership } = useApplication();
   const { translate } = useTranslator();
   const { runAction, isRunning, failure } = useAsyncAction();
@@ -29,11 +37,19 @@ export function InviteButton({ householdName }: { householdName: string }) {
     await shareInvite(result.value.url);
   }
 
+  async function revokeInvite(inviteId: string): Promise<void> {
+    if ((await runAction(() => membership.revokeInvite(inviteId))).ok) setInviteUrl(null);
+  }
+
   return (
     <>
-      <Button icon="invite" label={translate('settings.invite')} isBusy={isRunning} onPress={createInvite} />
+      {isFull ? (
+        <Notice message={translate('failures.household_full')} />
+      ) : (
+        <Button icon="invite" label={translate('settings.invite')} isBusy={isRunning} onPress={createInvite} />
+      )}
       <FailureNotice failure={failure} />
-      {inviteUrl !== null && (
+      {inviteUrl !== null && !isFull && (
         <TextField
           readOnly
           selectTextOnFocus
@@ -44,6 +60,7 @@ export function InviteButton({ householdName }: { householdName: string }) {
           }
         />
       )}
+      <OpenInvites onRevoke={canRevoke ? revokeInvite : undefined} />
     </>
   );
 }
