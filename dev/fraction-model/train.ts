@@ -16,7 +16,7 @@ import { trainHead } from './train-head';
 import { createTrainingSamples, type TrainingSample } from './training-samples';
 
 const VALIDATION_SAMPLE_COUNT = 1000;
-const STRETCHED_SAMPLE_COUNT = 15_000;
+const STRETCHED_SAMPLE_COUNT = 10_000;
 /** Lines that are not widened stand for condensed type and for text that is foreshortened near the spine. */
 const NARROW_SAMPLE_COUNT = 8000;
 const EPOCH_COUNT = 8;

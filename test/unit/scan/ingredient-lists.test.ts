@@ -118,6 +118,16 @@ it('keeps an ingredient that groups on two pages both list', () => {
   expect(ingredients.filter(({ text }) => text === '2 Eier')).toHaveLength(2);
 });
 
+it('keeps a number after a comma in its item', () => {
+  const lines = ['4 limes, 2 halved', '3 eggs, 1 separated', '200 g flour'];
+  expect(scanIngredientTexts(lines.join('\n'))).toEqual(lines);
+});
+
+it('does not take a word that starts like "minutes" for a duration', () => {
+  const lines = ['200 g all-purpose flour,', '2 mini zorblets', '3 eggs'];
+  expect(scanIngredientTexts(lines.join('\n'))).toContain('2 mini zorblets');
+});
+
 it('reads a numbered list', () => {
   expect(scanIngredientTexts('Ingredients\n1. 200 g flour\n2. 3 eggs')).toEqual(['200 g flour', '3 eggs']);
 });

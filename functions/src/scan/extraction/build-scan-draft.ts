@@ -5,12 +5,13 @@ import { listPurchases } from '@domain/ingredients/purchases';
 import { RECIPE_LIMITS } from '@domain/recipes/recipe';
 import { EMPTY_DRAFT, type DraftIngredient, type RecipeDraft } from '@domain/recipes/recipe-draft';
 
+import { isFactLine } from './facts';
 import { findIngredientLists } from './find-lists';
 import { findOtherTitles, findTitleLines, formatTitle } from './find-title';
 import { findProseIngredients } from './prose-ingredients';
 import { readIngredients } from './read-ingredients';
 import { readMethod } from './read-method';
-import { hasCookingVerb } from './wording';
+import { endsSentence, hasCookingVerb } from './wording';
 import { findLabelledFacts } from '../../drafts/labelled-facts';
 import { parseNutritionText } from '../../drafts/nutrition';
 import { arrangePage } from '../layout/arrange-page';
@@ -42,8 +43,9 @@ function removeOtherRecipes(lines: TextLine[], titleLines: TextLine[]): TextLine
   if (!isWholeRecipe(ownLines)) return lines;
 
   const isBesideTitle = (line: TextLine) => line.pageIndex !== title.pageIndex || line.right < title.left;
-  const isIntroductory = (line: TextLine) => !hasCookingVerb(line.text) && line === lines[titleIndex - 1];
-  return [...lines.slice(0, titleIndex).filter((line) => isBesideTitle(line) || isIntroductory(line)), ...ownLines];
+  const isOwnFact = (line: TextLine) =>
+    isFactLine(line.text) && !lines.slice(0, titleIndex).some(({ text }) => endsSentence(text));
+  return [...lines.slice(0, titleIndex).filter((line) => isBesideTitle(line) || isOwnFact(line)), ...ownLines];
 }
 
 /** Returns the text of each line, where a final number stays with the word after it: "für 4 | Personen". */

@@ -4,7 +4,15 @@ import { readHeading } from '@domain/ingredients/headings';
 import { isFactLine } from './facts';
 import { namesFood, STEP_NUMBER } from './wording';
 import { classifySectionLabel } from '../../drafts/section-labels';
-import { getPitch, hasSameSize, joinWords, sortFromTop, unwrapLines, type TextLine } from '../layout/text-line';
+import {
+  getPitch,
+  hasSameSize,
+  isSameBlock,
+  joinWords,
+  sortFromTop,
+  unwrapLines,
+  type TextLine,
+} from '../layout/text-line';
 import { getMean, getMedian } from '../statistics';
 
 const MAX_WORD_COUNT = 12;
@@ -81,7 +89,7 @@ function collectTitleLines(mainLine: TextLine, lines: TextLine[]): TextLine[] {
 /** A title in body size is capitalized and is no part of a paragraph. */
 function isPlainTitle(line: TextLine, lines: TextLine[]): boolean {
   const next = lines[lines.indexOf(line) + 1];
-  const isWrapped = next && getPitch(line, next) < Infinity && /^\p{Ll}/u.test(next.text);
+  const isWrapped = next && isSameBlock(line, next) && /^\p{Ll}/u.test(next.text);
   return /^\p{Lu}[^.]*$/u.test(line.text) && !isWrapped && readHeading(line.text) === null;
 }
 

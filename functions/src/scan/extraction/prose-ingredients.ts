@@ -4,6 +4,8 @@ import { joinTokens, tokenizeText, type Tokens } from '@domain/ingredients/parse
 import { readDescriptors, skipDescriptors } from '@domain/ingredients/steps/descriptors';
 import { NAME_CONNECTORS, VAGUE_QUANTITIES } from '@domain/ingredients/vocabulary/amount-words';
 
+import { TIME_OR_HEAT_UNIT } from './wording';
+
 const MAX_AMOUNT_TOKEN_COUNT = 12;
 const MAX_NAME_WORD_COUNT = 3;
 
@@ -12,7 +14,7 @@ const DEFINITE_ARTICLE = /^(?:the|d(?:er|ie|as|en|em)|im|zum|zur|vom)$/;
 /** Words that cannot be part of a food's name in running text. */
 const NAME_BOUNDARY =
   /^(?:and|or|in|into|to|with|for|on|over|from|of|until|then|an?|the|und|oder|mit|auf|zu[mr]?|an|im|bei|unter|sowie|d(?:er|ie|as|en|em)|ein\w*)$/;
-const TIME_OR_HEAT = /^(?:min(?:s|ute[sn]?)?|seconds?|sekunden?|hours?|stunden?|std|degrees|grad)$/;
+const TIME_OR_HEAT = new RegExp(`^${TIME_OR_HEAT_UNIT}$`);
 
 interface Mention {
   text: string;

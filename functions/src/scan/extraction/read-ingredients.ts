@@ -4,7 +4,7 @@ import type { DraftIngredient } from '@domain/recipes/recipe-draft';
 
 import { checkIngredient } from './check-ingredient';
 import { joinWrappedItems } from './join-wrapped-items';
-import { namesFood } from './wording';
+import { namesFood, startsWithQuantity } from './wording';
 import { splitCommaList } from '../../drafts/ingredient-lines';
 import { classifySectionLabel } from '../../drafts/section-labels';
 import { joinWords, splitIntoRuns, unwrapLines, type TextLine } from '../layout/text-line';
@@ -22,11 +22,20 @@ const INNER_COMMA_SEPARATOR = /[,;] \p{N}(?![^()]*\))/gu;
 
 function isRunInList(lines: TextLine[], separator: RegExp): boolean {
   const separatorCount = lines.flatMap(({ text }) => text.match(separator) ?? []).length;
-  return separatorCount >= Math.max(MIN_SEPARATOR_COUNT, MIN_SEPARATORS_PER_LINE * lines.length);
+  // In an ordinary list the line break is the separator, and a comma belongs to a note: "4 limes, 2 halved".
+  const lineBreakCount = lines.filter(
+    ({ text }, index) => startsWithQuantity(text) && /[\p{L})]$/u.test(lines[index - 1]?.text ?? ''),
+  ).length;
+  return separatorCount >= Math.max(MIN_SEPARATOR_COUNT, lineBreakCount + 1, MIN_SEPARATORS_PER_LINE * lines.length);
 }
 
 function isLabel(text: string): boolean {
   return /^\p{Lu}/u.test(text) && (classifySectionLabel(text) !== null || readHeading(text.replace(/:$/, '')) !== null);
+}
+
+/** "Zutaten für 4" names the whole list, but "Zutaten für den Teig" names a group. */
+function isListTitle(text: string): boolean {
+  return classifySectionLabel(text) !== null && !/(?:für|for) \D/i.test(text);
 }
 
 /** Splits "Für den Teig: 200 g Mehl" after its label. */
@@ -67,9 +76,7 @@ export function readIngredients(lists: TextLine[][]): DraftIngredient[] {
   const items = lists
     .flatMap(splitIntoItems)
     .map((words) => checkIngredient(words.filter(({ text }, index) => index > 0 || !SEPARATOR_WORD.test(text))))
-    .filter(
-      ({ text }) => /\p{L}{2}/u.test(text) && (classifySectionLabel(text) === null || /(?:für|for) \D/i.test(text)),
-    );
+    .filter(({ text }) => /\p{L}{2}/u.test(text) && !isListTitle(text));
   const doubtfulTexts = new Set(items.filter(({ isDoubtful }) => isDoubtful).map(({ text }) => removeListMarker(text)));
   return groupIngredientLines(items.map(({ text }) => text)).map((ingredient) => ({
     ...ingredient,

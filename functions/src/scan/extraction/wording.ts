@@ -24,7 +24,7 @@ const GERMAN_VERB_STEMS = toAlternatives(`
   quirl raspel reib reich richt roll rost ruhr salz schal schicht schlag schmeck schmelz schmor schneid schwenk schwitz
   servier setz sieb spul stell streich streu teil traufel trenn tropf tupf viertel warm wasch wend wurfel wurz zieh`);
 
-// These patterns match folded text.
+// The patterns that hold only lower-case ASCII words match folded text.
 const ENGLISH_COMMAND = new RegExp(`(?:^\\W*|[,;:] )(?:(?:then|now|next|first|\\w+ly) )?${ENGLISH_VERBS}\\b(?![:-])`);
 const GERMAN_COMMAND = new RegExp(
   `${GERMAN_VERB_STEMS}e?n(?:[,.;!]| und | oder | sie | \\(|$)|^\\w*${GERMAN_VERB_STEMS}e? (?:die|den|das|alles) |t man `,
@@ -36,19 +36,20 @@ const UNLISTED_COMMAND =
 const GERMAN_INSTRUCTION = new RegExp(
   `^(?:gib|nimm|lass|(?:ver|be|zer)?${GERMAN_VERB_STEMS}e) |\\b(?:wird|werden) .*(?:ge|ver|be|zer)\\w{3,}(?:t|en)[,.]`,
 );
-/** A German sentence that ends in an infinitive is a command, unless it has one of the finite verbs. */
+/** A German sentence that ends in an infinitive is a command, unless it has one of the `STATEMENT_WORDS`. */
 const FINAL_INFINITIVE = /\p{Lu}\p{Ll}+ (?:\p{Ll}+ ){0,3}\p{Ll}{3,}(?:en|ern|eln)\.$/u;
 /** The same holds for an English sentence that says how long. */
 const STATED_DURATION = /\buntil\b|\bfor \d.{0,10} (?:sec|min|hour)/;
-const FINITE_VERB =
+const STATEMENT_WORDS =
   /\b(?:ist|sind|war|waren|hat|haben|kann|konnen|muss|soll\w*|will|wurde\w*|lasst|sich|is|are|was|can|keeps|the|of)\b/;
 const NARRATIVE_WORDS =
   /\b(?:i|my|me|we|our|recipe|ich|mein\w*|mir|wir|uns|unser\w*|rezept|schmeckt|schmecken|passt|passen)\b|^\W*(?:this|these|it's|diese[mnrs]?)\b/;
 
 const SENTENCE_END = /(?<!\b(?:ca|bzw|evtl|ggf|geh|gestr|Pck|Msp|Bd|approx|[tT]sp|[tT]bsp|oz|lbs?|[zB]))[.!?]["')]?$/;
 const SENTENCE_BOUNDARY = /(?<=(?:\p{Ll}{3}|\d|\)|Min|°[CF])[.!?]) (?=\p{Lu}\p{Ll}*\b)/u;
-const DURATION_OR_TEMPERATURE =
-  /^[\p{N} –-]+(?:(?:to|bis) \d+ )?(?:min|sec|sek|hour|hrs?\b|stunde|std|°|grad|degree)/iu;
+export const TIME_OR_HEAT_UNIT = toAlternatives(`
+  min mins minutes? minuten secs? seconds sek sekunden? hours? hrs? stunden? std degrees grad`);
+const DURATION_OR_TEMPERATURE = new RegExp(`^[\\p{N} –-]+(?:(?:to|bis) \\d+ )?(?:°|${TIME_OR_HEAT_UNIT}\\b)`, 'iu');
 
 const LINKING_WORD =
   'and|or|of|for|to|with|into|in|plus|about|from|such|as|und|oder|mit|zum|zur|für|aus|von|vom|ohne|nach|à|&';
@@ -90,7 +91,7 @@ function isInstruction(sentence: string): boolean {
     hasCookingVerb(sentence) ||
     UNLISTED_COMMAND.test(foldedSentence) ||
     GERMAN_INSTRUCTION.test(foldedSentence) ||
-    ((FINAL_INFINITIVE.test(sentence) || STATED_DURATION.test(sentence)) && !FINITE_VERB.test(foldedSentence))
+    ((FINAL_INFINITIVE.test(sentence) || STATED_DURATION.test(sentence)) && !STATEMENT_WORDS.test(foldedSentence))
   );
 }
 
