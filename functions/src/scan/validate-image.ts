@@ -1,7 +1,7 @@
 import { FailureError } from '@core/failure';
 
 /** The app sends at most 1600 × 1600 pixels. This limit bounds the memory that decoding any other upload takes. */
-export const MAX_SCAN_PIXELS = 25_000_000;
+const MAX_SCAN_PIXELS = 25_000_000;
 
 const ACCEPTED_FORMATS = new Set(['jpeg', 'png', 'webp']);
 

@@ -79,6 +79,15 @@ describe('lists set as a paragraph', () => {
     ).toEqual(['500 g rote Linsen', '2 Möhren', '1 EL Öl', 'Salz']);
   });
 
+  it('splits at a bar that was read as a letter', () => {
+    expect(scanIngredientTexts('500 g Linsen | 2 Möhren l 1 l Brühe | Salz')).toEqual([
+      '500 g Linsen',
+      '2 Möhren',
+      '1 l Brühe',
+      'Salz',
+    ]);
+  });
+
   it('splits at the commas that start an ingredient', () => {
     expect(
       scanIngredientTexts(`

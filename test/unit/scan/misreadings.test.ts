@@ -12,6 +12,8 @@ it.each([
   ['a number with a low confidence', '¼~ cup sugar'],
   ['a fraction read as two digits', '12 cup sugar'],
   ['a unit read as a digit', '2509 Mehl'],
+  ['"1 l" read as a number', '11 Milch'],
+  ['an uncertain word in an unknown name', '2 zorblets~'],
   ['two fractions in a row', '½¼ TL Zimt'],
 ])('marks %s as doubtful', (_, line) => {
   expect(scanItem(line)?.is_doubtful).toBe(true);

@@ -2,11 +2,14 @@ import type { Unit } from '@domain/ingredients/ingredient';
 import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 
 import { correctFoodName } from './correct-food-name';
+import { namesKnownFood } from '../../drafts/ingredient-lines';
 import { joinWords } from '../layout/text-line';
 import type { RecognizedWord } from '../page-recognizer';
 
-const MIN_NUMBER_CONFIDENCE = 0.85;
+const MIN_NUMBER_CONFIDENCE = 0.97;
 const MIN_WORD_CONFIDENCE = 0.5;
+/** Where the dictionary does not confirm the name, the words must be more certain. */
+const MIN_UNCONFIRMED_WORD_CONFIDENCE = 0.9;
 
 /** Misreadings of the amount that starts an ingredient line, with what they most likely are. */
 const AMOUNT_CORRECTIONS: [RegExp, string][] = [
@@ -19,8 +22,8 @@ const AMOUNT_CORRECTIONS: [RegExp, string][] = [
   [/^(\d{1,2})[.,'] (?=\p{L})/u, '$1 '], // a speck after the quantity
 ];
 
-/** Amounts that no recipe prints: two fractions in a row, a digit after a fraction, a leading zero. */
-const MALFORMED_AMOUNT = /\p{No}\p{N}|^0[\d ]|^[^\p{L}\p{N}("]/u;
+/** Amounts that no recipe prints: two fractions in a row, a digit after a fraction, a leading zero, "1 l" as "11". */
+const MALFORMED_AMOUNT = /\p{No}\p{N}|^0[\d ]|^[1-3]1 |^[^\p{L}\p{N}("]/u;
 
 /** The range of quantities that recipes use. "½ cup" misread as "12 cup", or "50 g" as "509", falls outside it. */
 const PLAUSIBLE_QUANTITIES = new Map<Unit | null, [minimum: number, maximum: number]>([
@@ -42,8 +45,9 @@ function hasPlausibleAmount(text: string): boolean {
   return !range || (quantity >= range[0] && quantity <= range[1]);
 }
 
-function isUncertain({ text, confidence }: RecognizedWord): boolean {
-  return confidence < (/\p{N}/u.test(text) ? MIN_NUMBER_CONFIDENCE : MIN_WORD_CONFIDENCE);
+function hasUncertainWord(words: RecognizedWord[], text: string): boolean {
+  const minWordConfidence = namesKnownFood(text) ? MIN_WORD_CONFIDENCE : MIN_UNCONFIRMED_WORD_CONFIDENCE;
+  return words.some((word) => word.confidence < (/\p{N}/u.test(word.text) ? MIN_NUMBER_CONFIDENCE : minWordConfidence));
 }
 
 function trimPunctuation(text: string): string {
@@ -58,6 +62,9 @@ export function checkIngredient(words: RecognizedWord[]): { text: string; isDoub
     trimPunctuation(correctFoodName(words)),
   );
   const isDoubtful =
-    text !== recognizedText || words.some(isUncertain) || MALFORMED_AMOUNT.test(text) || !hasPlausibleAmount(text);
+    text !== recognizedText ||
+    hasUncertainWord(words, text) ||
+    MALFORMED_AMOUNT.test(text) ||
+    !hasPlausibleAmount(text);
   return { text, isDoubtful };
 }

@@ -5,7 +5,7 @@ import type { DraftIngredient } from '@domain/recipes/recipe-draft';
 import { checkIngredient } from './check-ingredient';
 import { joinWrappedItems } from './join-wrapped-items';
 import { namesFood, startsWithQuantity } from './wording';
-import { splitCommaList } from '../../drafts/ingredient-lines';
+import { splitCommaList, startsWithNumber } from '../../drafts/ingredient-lines';
 import { classifySectionLabel } from '../../drafts/section-labels';
 import { joinWords, splitIntoRuns, unwrapLines, type TextLine } from '../layout/text-line';
 import type { RecognizedWord } from '../page-recognizer';
@@ -45,7 +45,14 @@ function splitOffLabel(item: Item): Item[] {
 }
 
 function splitAtSymbols(words: Item): Item[] {
-  return splitIntoRuns(words, ({ text }) => SEPARATOR_WORD.test(text));
+  // A stroke between a word and a number is a misread "|".
+  const isMisreadBar = (word: RecognizedWord, previous: RecognizedWord) =>
+    /^[lI]$/.test(word.text) &&
+    !/\p{N}$/u.test(previous.text) &&
+    startsWithNumber(words[words.indexOf(word) + 1]?.text ?? '');
+  return splitIntoRuns(words, (word, previous) => SEPARATOR_WORD.test(word.text) || isMisreadBar(word, previous)).map(
+    (item, index) => (index > 0 ? item.slice(1) : item),
+  );
 }
 
 function splitAtCommas(words: Item): Item[] {

@@ -45,7 +45,7 @@ function getTilePixels(strip: GrayImage, column: number, top: number, height: nu
   return createImage(TILE_SIZE, height, (x, y) => getPixel(strip, column * TILE_SIZE + x, top + y)).pixels;
 }
 
-function hasLightText(strip: GrayImage): boolean {
+export function hasLightText(strip: GrayImage): boolean {
   const brightnessOverMargins = sumBy(createRange(countTileColumns(strip)), (column) => {
     const topMargin = getMedian(getTilePixels(strip, column, 0, MARGIN_HEIGHT));
     const bottomMargin = getMedian(getTilePixels(strip, column, STRIP_HEIGHT - MARGIN_HEIGHT, MARGIN_HEIGHT));
@@ -54,7 +54,7 @@ function hasLightText(strip: GrayImage): boolean {
   return brightnessOverMargins > 0;
 }
 
-function invertImage(image: GrayImage): GrayImage {
+export function invertImage(image: GrayImage): GrayImage {
   return { ...image, pixels: image.pixels.map((value) => WHITE - value) };
 }
 

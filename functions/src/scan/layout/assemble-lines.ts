@@ -17,6 +17,7 @@ import { namesKnownFood, startsWithNumber } from '../../drafts/ingredient-lines'
 
 // Lengths are in line heights.
 const MIN_GUTTER_WIDTH = 0.7;
+const MIN_COLUMN_WIDTH = 7;
 const MAX_WORD_GAP = 1.3;
 const MAX_JUSTIFIED_GAP = 4;
 const MAX_MARKER_GAP = 3.5;
@@ -69,15 +70,20 @@ function isColumnEdge(x: number, line: TextLine, lines: TextLine[]): boolean {
 /** The detector joins two columns when the gutter between them is narrow. */
 function splitAtGutters(line: TextLine, lines: TextLine[]): TextLine[] {
   const peers = lines.filter((other) => hasSameSize(other, line));
-  const runs = splitAtWideGaps(line, (x) => isColumnEdge(x, line, peers));
+  const runs = splitAtWideGaps(
+    line,
+    (x) => x - line.left > MIN_COLUMN_WIDTH * line.height && isColumnEdge(x, line, peers),
+  );
   return runs.map((words) => createTextLine({ ...line, words }, line.pageIndex));
 }
 
-/** A wide space of justified text has a line above or below that runs across it. A gutter has none. */
+/** A wide space of justified text has a line above or below that runs across it, and no column behind it. */
 function isJustifiedGap(start: TextLine, end: TextLine, lines: TextLine[]): boolean {
   const isBridge = (other: TextLine) =>
     (isSameBlock(other, end) || isSameBlock(end, other)) && other.left < start.right && other.right > end.left;
-  return lines.some(isBridge);
+  const gapX = (start.right + end.left) / 2;
+  const columnLines = listLinesAlongGap(gapX, end, lines).filter(({ left }) => left > gapX && left < end.right);
+  return lines.some(isBridge) && columnLines.length <= MIN_ALIGNED_LINE_COUNT;
 }
 
 /** A large step number spans two rows and belongs to the upper one. */

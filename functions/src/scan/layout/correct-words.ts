@@ -5,6 +5,7 @@ const CORRECTIONS: [RegExp, string][] = [
   [/(?<=\d[oO]?)[oO](?=[oO]?(?:$|\P{L}|k?g\b|ml\b))/gu, '0'], // old-style figures: "35o°F"
   [/(?<![\p{L}\p{N}])[lI](?=\p{N}|\/\d|[.,]\d)/gu, '1'], // "l½", "I00"
   [/(?<=\p{Ll}|^Ö)I(?=\p{Ll}|\b)/gu, 'l'], // "WaInuss"
+  [/(?<=^\p{L}?\p{Ll}+)0(?=\p{Ll}*$)/u, 'o'], // "s0"
   [/^l(?=[fmnst])/, 'I'], // "lngwer"
   [/^f(?=[gnsvx]|[lr][lmst])/, 'fi'], // the ligature in "fnely" and "frst"
   [/(?<=\p{L})–(?=\p{L}|$)|(?<=\d)–(?=\p{L})/gu, '-'],

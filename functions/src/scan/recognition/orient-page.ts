@@ -3,6 +3,7 @@ import { findMaxBy, sumBy } from '@core/collections';
 import type { LineDetector } from './line-detector';
 import type { LineReader } from './line-reader';
 import { createPipeline, toGrayImage, type GrayImage } from '../imaging/gray-image';
+import { hasLightText, invertImage, straightenRegion } from '../imaging/line-strip';
 import { refineRegion } from '../imaging/refine-region';
 import { getRegionLength, type TextRegion } from '../imaging/text-region';
 
@@ -43,23 +44,29 @@ async function measureLegibility(image: GrayImage, regions: TextRegion[], readLi
   return sumBy(lines.flat(), ({ text, confidence }) => text.length * confidence);
 }
 
-async function isUpsideDown(image: GrayImage, regions: TextRegion[], angle: number, readLine: LineReader) {
-  const samples = findParallelRegions(regions, angle)
+/** Returns the starts of the longest lines that run along `angle`, all pointing in its direction. */
+function selectSamples(image: GrayImage, regions: TextRegion[], angle: number): TextRegion[] {
+  return findParallelRegions(regions, angle)
     .sort((first, second) => getRegionLength(second) - getRegionLength(first))
     .slice(0, SAMPLE_COUNT)
     .map((region) => (Math.cos(region.angle - angle) > 0 ? region : reverseRegion(region)))
     .map((region) => ({ ...region, right: Math.min(region.right, region.left + SAMPLE_LENGTH * region.height) }))
     .map((region) => refineRegion(image, region));
-  const uprightLegibility = await measureLegibility(image, samples, readLine);
-  return (await measureLegibility(image, samples.map(reverseRegion), readLine)) > uprightLegibility;
 }
 
-/** Rotates `image` so that its text runs from left to right. */
+/** Returns `image` with its text running from left to right, and inverted if that text is light. */
 export async function orientPage(image: GrayImage, detectLines: LineDetector, readLine: LineReader) {
   const regions = await detectLines(image, PREVIEW_PIXEL_COUNT);
   const angle = findMainAngle(regions);
-  const uprightAngle = (await isUpsideDown(image, regions, angle, readLine)) ? angle + Math.PI : angle;
+  const samples = selectSamples(image, regions, angle);
+
+  const forwardLegibility = await measureLegibility(image, samples, readLine);
+  const backwardLegibility = await measureLegibility(image, samples.map(reverseRegion), readLine);
+  const uprightAngle = backwardLegibility > forwardLegibility ? angle + Math.PI : angle;
   // Whole degrees are exact enough, and they leave a screenshot or a flatbed scan without resampling.
   const degrees = Math.round((uprightAngle * 180) / Math.PI);
-  return toGrayImage(createPipeline(image).rotate(-degrees, { background: 'gray' }));
+
+  // The detector misses short words more often when they are light on dark.
+  const isDarkPage = samples.every((region) => hasLightText(straightenRegion(image, region)));
+  return toGrayImage(createPipeline(isDarkPage ? invertImage(image) : image).rotate(-degrees, { background: 'gray' }));
 }
