@@ -9,6 +9,7 @@ it.each([
   ['step headings', 'Step 1\nWhisk the eggs.\nStep 2\nFold in the flour.'],
   ['numbers inside one paragraph', '1. Whisk the eggs. 2. Fold\nin the flour.'],
   ['bullets', '• Whisk the eggs.\n• Fold in the flour.'],
+  ['large numbers that were read as bullets', '• Whisk the\n• eggs.\n• Fold in the\n• flour.'],
   ['blank lines', 'Whisk the\neggs.\n\nFold in the\nflour.'],
   ['an inline label', 'Method: Whisk the eggs.\nFold in the flour.'],
 ])('reads steps that are marked by %s', (_, method) => {

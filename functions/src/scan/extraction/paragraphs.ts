@@ -64,7 +64,8 @@ function splitBlock(block: TextLine[]): TextLine[][] {
     const nearbyLines = block.slice(Math.max(index - EDGE_LINE_COUNT, 0), index + EDGE_LINE_COUNT);
     const isShortLine = fitsOnPreviousLine(previous, line, Math.max(...nearbyLines.map(({ right }) => right)));
     const pitchRatio = getPitch(previous, line) / linePitch;
-    if (/^\p{Ll}/u.test(line.text)) return linePitch > 0 && pitchRatio > UNFINISHED_PITCH_RATIO;
+    // The lower half of a large step number reads as a bullet.
+    if (/^(?:• )?\p{Ll}/u.test(line.text)) return linePitch > 0 && pitchRatio > UNFINISHED_PITCH_RATIO;
     if (!endsSentence(previous.text) && !previous.text.endsWith(':')) {
       const isHeading = paragraph.length === 1 && (isShortLine || isFactLine(previous.text));
       const isNextItem = startsWithMarker(line.text) && (isShortLine || startsWithMarker(paragraph[0].text));

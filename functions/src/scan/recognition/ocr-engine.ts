@@ -14,7 +14,7 @@ import { getCenterPoint, type TextRegion } from '../imaging/text-region';
 import type { PageRecognizer, RecognizedLine } from '../page-recognizer';
 
 const MAX_WORKING_EDGE_PX = 2400;
-const DETECTION_PIXEL_COUNT = 2_000_000;
+const DETECTION_PIXEL_COUNT = 1_300_000;
 
 async function decodeImage(image: Uint8Array): Promise<GrayImage> {
   try {

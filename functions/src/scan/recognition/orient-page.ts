@@ -8,12 +8,12 @@ import { refineRegion } from '../imaging/refine-region';
 import { getRegionLength, type TextRegion } from '../imaging/text-region';
 
 /** The direction of the lines is found on a reduced image with this many pixels. */
-const PREVIEW_PIXEL_COUNT = 450_000;
+const PREVIEW_PIXEL_COUNT = 300_000;
 /** Lines within this many radians of each other count as parallel. */
 const PARALLEL_TOLERANCE = 0.25;
 /** This many lines, cut to this many line heights, are read both ways to tell whether the page is upside down. */
 const SAMPLE_COUNT = 4;
-const SAMPLE_LENGTH = 14;
+const SAMPLE_LENGTH = 10;
 
 /** Returns the signed difference between two line directions, which are the same after half a turn. */
 function getAngleDifference(first: number, second: number): number {
