@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import { unwrapResult } from '@core/result';
 import { MAX_SCAN_IMAGE_COUNT } from '@domain/capture/scan-calls';
@@ -61,11 +61,17 @@ it(
   RECOGNITION_TIMEOUT_MS,
 );
 
-it(
-  'reads light text on a dark page that is upside down',
-  async () => {
+it.each<[string, (page: Sharp) => Sharp]>([
+  ['light text on a dark page that is upside down', (page) => page.rotate(180).negate().webp()],
+  [
+    'small print on a page that lies on its side',
+    (page) => page.rotate(90).extend({ top: 500, bottom: 500, left: 700, right: 700, background: 'gray' }),
+  ],
+])(
+  'reads %s',
+  async (_, distortPage) => {
     const { images, expected } = await renderSkewedRecipePages();
-    const path = await uploadImage(await sharp(images[0]).rotate(180).negate().webp().toBuffer());
+    const path = await uploadImage(await distortPage(sharp(images[0])).toBuffer());
 
     const { ingredients } = unwrapResult(await extractScan([path])).draft;
 

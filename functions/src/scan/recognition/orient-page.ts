@@ -9,6 +9,9 @@ import { getRegionLength, type TextRegion } from '../imaging/text-region';
 
 /** The direction of the lines is found on a reduced image with this many pixels. */
 const PREVIEW_PIXEL_COUNT = 300_000;
+/** Small print vanishes there. If fewer than `MIN_LONG_LINE_COUNT` long lines remain, the larger size is used. */
+const LARGE_PREVIEW_PIXEL_COUNT = 1_300_000;
+const MIN_LONG_LINE_COUNT = 5;
 /** Lines within this many radians of each other count as parallel. */
 const PARALLEL_TOLERANCE = 0.25;
 /** This many lines, cut to this many line heights, are read both ways to tell whether the page is upside down. */
@@ -54,9 +57,15 @@ function selectSamples(image: GrayImage, regions: TextRegion[], angle: number): 
     .map((region) => refineRegion(image, region));
 }
 
+async function detectPreviewLines(image: GrayImage, detectLines: LineDetector): Promise<TextRegion[]> {
+  const regions = await detectLines(image, PREVIEW_PIXEL_COUNT);
+  const longLines = regions.filter((region) => getRegionLength(region) >= SAMPLE_LENGTH * region.height);
+  return longLines.length >= MIN_LONG_LINE_COUNT ? regions : detectLines(image, LARGE_PREVIEW_PIXEL_COUNT);
+}
+
 /** Returns `image` with its text running from left to right, and inverted if that text is light. */
 export async function orientPage(image: GrayImage, detectLines: LineDetector, readLine: LineReader) {
-  const regions = await detectLines(image, PREVIEW_PIXEL_COUNT);
+  const regions = await detectPreviewLines(image, detectLines);
   const angle = findMainAngle(regions);
   const samples = selectSamples(image, regions, angle);
 
