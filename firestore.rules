@@ -212,6 +212,10 @@ service cloud.firestore {
           return 'mark_' + request.auth.uid;
         }
 
+        function isMark(value) {
+          return value is bool || isOptionalQuantity(value);
+        }
+
         function isShare(data, unchanged) {
           return ('name' in unchanged || isFoodName(data.name))
             && ('quantity' in unchanged || isOptionalQuantity(data.quantity))
@@ -221,7 +225,7 @@ service cloud.firestore {
             && ('source' in unchanged || data.source == null || isShareSource(data.source))
             && data.in_pantry is bool
             && data.get('cleared', false) is bool
-            && data.get(getOwnMarkKey(), null) in [true, false, null];
+            && isMark(data.get(getOwnMarkKey(), null));
         }
 
         allow read: if isMember(householdId);

@@ -27,7 +27,7 @@ describe("a member's own mark", () => {
     );
   });
 
-  it.each([true, false, null])("may be set to %j beside another member's mark", async (mark) => {
+  it.each([2.5, true, false, null])("may be set to %j beside another member's mark", async (mark) => {
     await assertSucceeds(pushChange(fixture.member, await storeShareCheckedByOther(), { [ownMarkKey]: mark }));
   });
 

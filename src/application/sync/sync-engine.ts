@@ -131,8 +131,8 @@ export function startSyncEngine(dependencies: SyncDependencies) {
     discardRefusedChanges: replica.discardRefusedChanges,
 
     /** The edits are visible in `data` when this returns. The promise tells whether they were stored. */
-    applyEdits(edits: readonly DocumentEdit[]) {
-      const result = replica.applyEdits(edits);
+    async applyEdits(edits: readonly DocumentEdit[]) {
+      const result = await replica.applyEdits(edits);
       void startPush?.();
       return result;
     },

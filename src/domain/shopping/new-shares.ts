@@ -30,12 +30,13 @@ export function getNeedKey({ name, quantity, unit }: Purchase): string {
 
 /** Returns one share for each food and unit group of `recipe`, scaled to the addition's servings. */
 export function buildRecipeShares(recipe: ShoppableRecipe, addition: Addition, stock: PantryStock): RecipeShares {
+  const source = { ...addition, recipe_id: recipe.id, recipe_title: recipe.title };
   const factor = addition.servings / recipe.servings;
   const purchases = recipe.ingredients.flatMap((ingredient) =>
     listPurchases(ingredient, factor).map((purchase) => ({
-      ...purchase,
       note: getScaleIndependentNote(ingredient, factor),
       aisle: ingredient.aisle,
+      ...purchase,
     })),
   );
   const purchasesToBuy = purchases.filter(({ name }) => identifyFood(name).key !== TAP_WATER_KEY);
@@ -44,12 +45,12 @@ export function buildRecipeShares(recipe: ShoppableRecipe, addition: Addition, s
     const [{ name, aisle }] = group;
     const notes = [...new Set(group.flatMap(({ note }) => note ?? []))];
     return {
-      ...sumAmounts(group),
       name,
       note: notes.length > 0 ? truncateText(notes.join('; '), MAX_INGREDIENT_TEXT_LENGTH) : null,
       aisle: aisle ?? 'other',
-      source: { ...addition, recipe_id: recipe.id, recipe_title: recipe.title },
+      source,
       in_pantry: stock.has(identifyFood(name).key),
+      ...sumAmounts(group),
     };
   });
   return { shares, hasOmittedWater: purchasesToBuy.length < purchases.length };

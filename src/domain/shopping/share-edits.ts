@@ -1,4 +1,4 @@
-import { getUnitGroup } from '@domain/ingredients/amounts';
+import { getUnitGroup, toBaseAmount } from '@domain/ingredients/amounts';
 import type { Amount } from '@domain/ingredients/ingredient';
 import type { DocumentEdit } from '@domain/sync/collections';
 
@@ -16,7 +16,9 @@ export function buildShareEdit(id: string, fields: ShareEdit['fields']): ShareEd
 export function buildCheckEdits(shares: readonly Share[], userId: string): ShareEdit[] {
   return shares
     .filter((share) => !isShareChecked(share))
-    .map((share) => buildShareEdit(share.id, { ...buildMarkField(userId, true), cleared: false }));
+    .map((share) =>
+      buildShareEdit(share.id, { ...buildMarkField(userId, toBaseAmount(share).quantity ?? true), cleared: false }),
+    );
 }
 
 /**

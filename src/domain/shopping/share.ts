@@ -7,9 +7,12 @@ import {
   MAX_INGREDIENT_TEXT_LENGTH,
   quantitySchema,
   unitSchema,
+  type Amount,
 } from '@domain/ingredients/ingredient';
 import { RECIPE_LIMITS, servingsSchema } from '@domain/recipes/recipe';
 import type { SyncedDocument } from '@domain/sync/synced-document';
+
+import { subtractAmounts } from './amount-difference';
 
 const shareSourceSchema = z.object({
   recipe_id: z.string(),
@@ -23,7 +26,7 @@ export type ShareSource = z.infer<typeof shareSourceSchema>;
 
 /**
  * The fields of `households/{id}/shopping_shares/{id}`: one source's need for one food in one unit group.
- * The document also holds one field `mark_<uid>` per member: true (checked), false (unchecked) or null (withdrawn).
+ * The document also holds one field `mark_<uid>` per member.
  */
 export const shareFieldsSchema = z.object({
   name: ingredientNameSchema,
@@ -43,7 +46,9 @@ export type ShareFields = z.infer<typeof shareFieldsSchema>;
 export type NewShareFields = Omit<ShareFields, 'cleared' | 'deleted'>;
 
 const MARK_PREFIX = 'mark_';
-export type MarkFields = Record<`${typeof MARK_PREFIX}${string}`, boolean | null>;
+/** A check is the quantity that the member saw, in its base unit, or true without one. False unchecks; null withdraws. */
+type MarkValue = number | boolean | null;
+export type MarkFields = Record<`${typeof MARK_PREFIX}${string}`, MarkValue>;
 
 export interface CheckMark {
   userId: string;
@@ -53,17 +58,23 @@ export interface CheckMark {
 
 export type Share = ShareFields & { id: string; marks: CheckMark[]; isAmountEdited?: boolean };
 
-export function buildMarkField(userId: string, value: boolean | null): MarkFields {
+export function buildMarkField(userId: string, value: MarkValue): MarkFields {
   return { [`${MARK_PREFIX}${userId}`]: value };
 }
 
+/** A check lapses when the share has since been raised on a device that had not received the check. */
+function isMarkInEffect(value: unknown, amount: Amount): boolean {
+  if (typeof value !== 'number') return typeof value === 'boolean';
+  return subtractAmounts(amount, [{ quantity: value, unit: null }]) === null;
+}
+
 /** A mark's time is its field's stamp, so it is corrected for the device's clock like every other write. */
-export function readMarks({ fields, stamps }: SyncedDocument): CheckMark[] {
+export function readMarks({ fields, stamps }: SyncedDocument, amount: Amount): CheckMark[] {
   return Object.entries(stamps)
-    .filter(([name]) => name.startsWith(MARK_PREFIX) && typeof fields[name] === 'boolean')
+    .filter(([name]) => name.startsWith(MARK_PREFIX) && isMarkInEffect(fields[name], amount))
     .map(([name, stamp]) => ({
       userId: name.slice(MARK_PREFIX.length),
-      isChecked: fields[name] === true,
+      isChecked: fields[name] !== false,
       markedAt: stamp.updated_at,
     }))
     .sort((first, second) => compareText(first.userId, second.userId));

@@ -85,9 +85,10 @@ function buildRow(key: string, shares: ShareGroup, { locale, resolveAisle, stock
   const isInPantry = shares.some((share) => share.in_pantry && share.marks.length === 0);
 
   return {
-    ...amount,
     key,
     name,
+    quantity: amount.quantity,
+    unit: amount.unit,
     label: getPurchaseLabel({ name, ...amount }, locale),
     aisle: resolveAisle(name, shares.find((share) => share.aisle !== 'other')?.aisle),
     shares,

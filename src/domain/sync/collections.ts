@@ -65,7 +65,7 @@ const DECODERS: Decoders = {
   },
   shopping_shares(id, document) {
     const { data } = shareFieldsSchema.safeParse(document.fields);
-    return data && { ...data, id, marks: readMarks(document), isAmountEdited: isAmountEdited(document) };
+    return data && { ...data, id, marks: readMarks(document, data), isAmountEdited: isAmountEdited(document) };
   },
   plan_entries(id, document) {
     const { data } = planEntryFieldsSchema.safeParse(document.fields);

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import type { MessageKey, Translate } from '@presentation/i18n/translator';
+
 import { chooseFiles } from './files';
 import { openLink } from './links';
 import { getButton, getField, getText, openTab, signIn, submitCredentials } from './phone';

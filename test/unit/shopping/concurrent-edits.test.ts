@@ -28,6 +28,18 @@ describe.each(DEVICE_NAMES)('when the changes of %s arrive first', (firstDeviceN
     expect(deviceB.getRow('onion').amountInBasket).toEqual({ quantity: 2, unit: null });
   });
 
+  test('a check and a clear do not cover an amount that another member raised offline', async () => {
+    const { deviceA, deviceB, ...household } = await startSimulatedHousehold('2 onions');
+    await household.disconnectDevices();
+
+    await deviceB.setRowAmount('onion', { quantity: 5, unit: null });
+    await deviceA.tapRows('onion');
+    await deviceA.clearCheckedRows();
+    await household.reconnectDevices(firstDeviceName);
+
+    expect(household.formatSharedRows()).toEqual(['5 onions']);
+  });
+
   test('a clear leaves the onion that another member added offline', async () => {
     const { deviceA, deviceB, ...household } = await startSimulatedHousehold('2 onions');
     await deviceA.tapRows('onion');

@@ -12,7 +12,9 @@ const TIMEOUT_PER_HISTORY_MS = 1000;
 function expectShareToMatchLog(share: Share, { quantities, lastTaps, wasCleared }: ShareLog): void {
   expect(quantities.length > 1 ? quantities.slice(1) : quantities).toContain(share.quantity);
   // When the members' last taps disagree, the outcome depends on timing, which the example tests cover.
-  const tappedStates = new Set(lastTaps.values());
+  const tappedStates = new Set(
+    [...lastTaps.values()].map((checkedQuantity) => checkedQuantity >= Number(share.quantity)),
+  );
   if (tappedStates.size <= 1) expect(isShareChecked(share)).toBe(tappedStates.has(true));
   if (!wasCleared) expect(isShareVisible(share)).toBe(true);
 }

@@ -52,8 +52,8 @@ export const historyArbitrary = fc.array(stepArbitrary, { minLength: 1, maxLengt
 export interface ShareLog {
   /** Every quantity that the share was given, in order. */
   quantities: number[];
-  /** The state in which each member's last tap was meant to leave the share. */
-  lastTaps: Map<string, boolean>;
+  /** The quantity that each member's last tap checked, which is 0 for an uncheck. */
+  lastTaps: Map<string, number>;
   wasCleared: boolean;
   wasDeleted: boolean;
 }
@@ -79,7 +79,8 @@ function applyRowAction(device: SimulatedDevice, kind: Step['action']['kind'], r
   const [target] = openShares;
 
   if (kind === 'tap_row') {
-    for (const { log } of row.isChecked ? typedShares : openShares) log.lastTaps.set(device.userId, !row.isChecked);
+    for (const { share, log } of row.isChecked ? typedShares : openShares)
+      log.lastTaps.set(device.userId, row.isChecked ? 0 : Number(share.quantity));
     listActions.toggleRow(row);
   } else if (target && kind === 'edit_amount') {
     const quantity = target.log.quantities.length + 1;

@@ -56,9 +56,17 @@ const useStyles = createStyleHook((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     marginBottom: space.xs,
+    overflow: 'hidden',
     borderRadius: radius.control,
     backgroundColor: palette.surface,
   },
   dimmedRow: { backgroundColor: 'transparent' },
-  target: { minHeight: minHeight.listRow, paddingLeft: space.md, paddingRight: space.xs, paddingVertical: space.sm },
+  target: {
+    outlineOffset: -2,
+    borderRadius: radius.control,
+    minHeight: minHeight.listRow,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    paddingVertical: space.sm,
+  },
 }));

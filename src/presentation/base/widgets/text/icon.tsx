@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { Tone } from './app-text';
@@ -12,14 +13,14 @@ interface IconProps {
 }
 
 /** Icons are decorative: the control or text beside them carries the label. */
-export function Icon({ name, tone = 'text', size = 22 }: IconProps) {
+export const Icon = memo(function Icon({ name, tone = 'text', size = 22 }: IconProps) {
   const Glyph = ICONS[name];
   return (
     <View aria-hidden>
       <Glyph color={usePalette()[tone]} size={size} />
     </View>
   );
-}
+});
 
 /** An icon on a tinted, rounded square. */
 export function IconTile({ name, tone = 'primary', size = 44 }: IconProps & { tone?: 'primary' | 'accent' }) {

@@ -26,7 +26,7 @@ export const AisleList = memo(function AisleList({ sections, onEditRow }: AisleL
       sections={sections.map(({ key, slotKeys }) => ({ key, data: slotKeys }))}
       keyExtractor={(slotKey) => slotKey}
       initialNumToRender={16}
-      windowSize={9}
+      windowSize={5}
       {...LIST_KEYBOARD_PROPS}
       onTouchStart={listView.pinLayout}
       contentContainerStyle={[columns.list, layout.listEnd]}
