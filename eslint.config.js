@@ -29,7 +29,7 @@ const ALLOWED_IMPORTS = {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/lib', '**/.expo', '.cache', 'test-results']),
+  globalIgnores(['**/dist', '**/lib', '**/.expo', '**/.cache', 'test-results']),
   expoConfig,
   {
     plugins: { boundaries },

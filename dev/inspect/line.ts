@@ -1,7 +1,8 @@
+import { z } from 'zod';
+
 import { identifyFood } from '@domain/foods/identify-food';
 import { parseIngredientLine } from '@domain/ingredients/parse-ingredient-line';
 import { listPurchases } from '@domain/ingredients/purchases';
-import { z } from 'zod';
 
 const inputSchema = z.object({ line: z.string() });
 

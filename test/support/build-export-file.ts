@@ -29,7 +29,7 @@ export function encodeContent(content: unknown): Buffer {
 }
 
 /** Builds one `.paprikarecipe`, which is gzipped JSON. */
-export function buildPaprikaMember(recipe: ExportRecipe): Buffer {
+function buildPaprikaMember(recipe: ExportRecipe): Buffer {
   const json = {
     uid: recipe.title,
     name: recipe.title,

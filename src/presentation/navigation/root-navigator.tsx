@@ -14,23 +14,19 @@ import { BulkImportScreen } from '@presentation/screens/bulk-import';
 import { CredentialsScreen } from '@presentation/screens/credentials';
 import { HouseholdSetupScreen } from '@presentation/screens/household-setup';
 import { JoinScreen } from '@presentation/screens/join';
-
 import { ProfileLoadingScreen } from '@presentation/screens/profile-loading';
 import { RecipeDetailScreen } from '@presentation/screens/recipe-detail';
 import { RecipeEditorScreen } from '@presentation/screens/recipe-editor';
 import { RequestLinkScreen } from '@presentation/screens/request-link';
 import { ScanScreen } from '@presentation/screens/scan';
 import { SettingsScreen } from '@presentation/screens/settings';
-
 import { SignInLinkScreen } from '@presentation/screens/sign-in-link';
-import type { RootRoutes } from './routes';
-
-import { TabNavigator } from './tab-navigator';
-
 import { WebImportScreen } from '@presentation/screens/web-import';
 import { WelcomeScreen } from '@presentation/screens/welcome';
 
 import { createLinkingOptions } from './linking';
+import type { RootRoutes } from './routes';
+import { TabNavigator } from './tab-navigator';
 
 // This is the default on phones. In a browser it takes the inactive tabs out of the keyboard order.
 enableScreens();

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useShoppingMode } from './hooks/use-shopping-mode';
 import { useState } from 'react';
 import { useStore } from 'zustand';
+
 import type { ShoppingRow } from '@domain/shopping/shopping-row';
 import { useIsComplete, useWorkspace } from '@presentation/base/hooks/use-workspace';
 import { Button } from '@presentation/base/widgets/buttons/button';
@@ -13,6 +13,7 @@ import { useTranslator } from '@presentation/i18n/use-translator';
 import { AisleList } from './body/aisle-list';
 import { ListToolbar } from './body/list-toolbar';
 import { SortButton } from './body/sort-button';
+import { useShoppingMode } from './hooks/use-shopping-mode';
 import { RowSheet } from './sheets/row-sheet';
 
 export function ShoppingListScreen() {

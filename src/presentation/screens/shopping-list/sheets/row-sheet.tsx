@@ -8,16 +8,16 @@ import { formatAmount } from '@domain/ingredients/format-amount';
 import { parsePurchaseAmount } from '@domain/shopping/purchase-amount';
 import type { ShareSource } from '@domain/shopping/share';
 import type { ShoppingRow } from '@domain/shopping/shopping-row';
+import { useWorkspace } from '@presentation/base/hooks/use-workspace';
 import { layout } from '@presentation/base/theme/layout';
+import { showToast } from '@presentation/base/widgets/feedback/toast';
 import { AislePicker } from '@presentation/base/widgets/inputs/aisle-picker';
 import { EditFooter } from '@presentation/base/widgets/sheets/edit-footer';
-import { ShareCard } from '../items/share-card';
 import { Sheet } from '@presentation/base/widgets/sheets/sheet';
-
 import { formatPurchase } from '@presentation/i18n/formats';
-import { showToast } from '@presentation/base/widgets/feedback/toast';
 import { useTranslator } from '@presentation/i18n/use-translator';
-import { useWorkspace } from '@presentation/base/hooks/use-workspace';
+
+import { ShareCard } from '../items/share-card';
 
 /** Edits the shares that `row` had when the sheet opened. A share that another member adds meanwhile is untouched. */
 export function RowSheet({ row, onClose }: { row: ShoppingRow; onClose(): void }) {
