@@ -2,6 +2,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
+import { startWebApp } from './browser/support/web-app';
 import { StartupError } from '../dev/backend/service';
 import { startBackend } from '../dev/backend/start-backend';
 
@@ -15,17 +16,34 @@ const SUITES = [
   { name: 'browser', needsBackend: true, command: [PLAYWRIGHT, 'test'] },
 ];
 
+/** Returns the names of the suites that failed. */
+async function runInOrder(suites: typeof SUITES): Promise<string[]> {
+  const failedNames = [];
+  for (const { name, command } of suites) {
+    console.log(`\nRunning the ${name} tests`);
+    const child = spawn(process.execPath, command, { stdio: 'inherit' });
+    process.once('exit', () => child.kill());
+    const [exitCode] = await once(child, 'exit');
+    if (exitCode !== 0) failedNames.push(name);
+  }
+  return failedNames;
+}
+
 async function runSuites(requestedNames: string[]): Promise<string[]> {
   const suites = SUITES.filter(({ name }) => requestedNames.length === 0 || requestedNames.includes(name));
   if (suites.length === 0) throw new StartupError(`The suites are: ${SUITES.map(({ name }) => name).join(', ')}.`);
 
-  const failedNames = [];
-  const backend = suites.some((suite) => suite.needsBackend) ? await startBackend() : null;
-  for (const { name, command } of suites) {
-    console.log(`\nRunning the ${name} tests`);
-    const [exitCode] = await once(spawn(process.execPath, command, { stdio: 'inherit' }), 'exit');
-    if (exitCode !== 0) failedNames.push(name);
-  }
+  // The services start while the suites that need none are running.
+  const backendSuites = suites.filter((suite) => suite.needsBackend);
+  const [backend, webApp, failedNames] = await Promise.all([
+    backendSuites.length > 0 ? startBackend() : null,
+    suites.some(({ name }) => name === 'browser') ? startWebApp() : null,
+    runInOrder(suites.filter((suite) => !suite.needsBackend)),
+  ]);
+
+  if (webApp) process.env.KORBELLO_APP_URL = webApp.origin;
+  failedNames.push(...(await runInOrder(backendSuites)));
+  webApp?.stop();
   await backend?.stop();
   return failedNames;
 }
