@@ -6,7 +6,7 @@ import { indexPantryStock } from '@domain/pantry/pantry-stock';
 import { buildIngredient } from '@domain/recipes/build-recipe';
 import { createAisleResolver } from '@domain/shopping/aisle-choice';
 import { buildRecipeShares } from '@domain/shopping/new-shares';
-import { buildShoppingRows } from '@domain/shopping/shopping-row';
+import { createRowBuilder } from '@domain/shopping/shopping-row';
 
 const inputSchema = z.object({
   language: z.enum(LOCALES),
@@ -26,6 +26,7 @@ export function inspectInput(input: unknown) {
     })
     .map((fields, shareIndex) => ({ ...fields, id: String(shareIndex), marks: [], cleared: false, deleted: false }));
 
-  const rows = buildShoppingRows(shares, { locale: language, resolveAisle: createAisleResolver([]), stock });
+  const buildRows = createRowBuilder({ locale: language, resolveAisle: createAisleResolver([]), stock });
+  const rows = buildRows(shares);
   return { rows: rows.map(({ label, quantity, unit, aisle }) => ({ name: label, quantity, unit, aisle })) };
 }

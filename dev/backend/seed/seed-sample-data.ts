@@ -7,7 +7,7 @@ import { buildRecipeFields } from '@domain/recipes/build-recipe';
 import { STILL_VISIBLE, toRemoteData } from '@domain/sync/remote-format';
 import { stampFields } from '@domain/sync/synced-document';
 import { resizeImage } from '@functions/media/resize-image';
-import { putMedia } from '@functions/media/server-media';
+import { listMediaDocuments } from '@functions/media/server-media';
 import type { Membership } from '@functions/platform/access';
 
 import { getServiceOrigin } from '../../ports';
@@ -37,8 +37,11 @@ async function seedPhoto(slug: string, owner: Membership): Promise<string> {
   if (!thumbnail) throw new Error(`The photo of sample recipe "${slug}" is not a valid image`);
 
   const photoPath = buildMediaPath({ householdId: owner.householdId, kind: 'photo', id: randomUUID() });
-  await putMedia(getAdminFirestore(), photoPath, photo, owner);
-  await putMedia(getAdminFirestore(), getThumbnailPath(photoPath), thumbnail, owner);
+  const documents = [
+    ...listMediaDocuments(photoPath, photo, owner),
+    ...listMediaDocuments(getThumbnailPath(photoPath), thumbnail, owner),
+  ];
+  await Promise.all(documents.map(({ path, data }) => getAdminFirestore().doc(path).set(data)));
   return photoPath;
 }
 

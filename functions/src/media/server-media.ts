@@ -72,18 +72,6 @@ export function listMediaDocuments(
   return [...chunks, { path, data: { ...ownership, size: bytes.length, chunk_count: chunks.length } }];
 }
 
-export async function putMedia(
-  firestore: Firestore,
-  path: string,
-  bytes: Uint8Array,
-  owner: Membership,
-): Promise<void> {
-  // One batch holds up to 10 MiB, which exceeds MAX_IMAGE_BYTES; the server stores nothing but images.
-  const batch = firestore.batch();
-  for (const document of listMediaDocuments(path, bytes, owner)) batch.set(firestore.doc(document.path), document.data);
-  await batch.commit();
-}
-
 export async function removeMedia(firestore: Firestore, path: string): Promise<void> {
   await firestore.recursiveDelete(firestore.doc(path));
 }

@@ -144,10 +144,6 @@ export function createRowBuilder(context: ListContext): (shares: Iterable<Share>
       .map(({ row }) => row);
 }
 
-export function buildShoppingRows(shares: Iterable<Share>, context: ListContext): ShoppingRow[] {
-  return createRowBuilder(context)(shares);
-}
-
 export function hasOpenRow(rows: readonly ShoppingRow[], name: string): boolean {
   const foodKey = identifyFood(name).key;
   return rows.some((row) => !row.isChecked && identifyFood(row.name).key === foodKey);
